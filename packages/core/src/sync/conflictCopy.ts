@@ -1,0 +1,22 @@
+import { deriveConflictCopyId, type JournalEntryData, type LiveRecord } from '../records';
+
+interface LosingVersion {
+  id: string;
+  updatedAt: number;
+  data: JournalEntryData;
+}
+
+/** Builds the `free` entry that preserves the text of a journal version that lost a conflict. */
+export function createConflictCopy(
+  loser: LosingVersion,
+  loserDeviceId: string,
+): LiveRecord<'journalEntry'> {
+  return {
+    type: 'journalEntry',
+    id: deriveConflictCopyId(loser.id, loser.updatedAt, loserDeviceId),
+    updatedAt: loser.updatedAt,
+    baseUpdatedAt: null,
+    deleted: false,
+    data: { ...loser.data, type: 'free', conflictOfId: loser.id },
+  };
+}
