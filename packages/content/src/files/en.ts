@@ -1,0 +1,56 @@
+import type { ContentFiles } from '../schemas';
+
+// Metro needs literal paths, and evaluates a required module only when the call runs.
+export function readEnglishFiles(): Record<keyof ContentFiles, unknown> {
+  return {
+    manifest: require('../../data/en/manifest.json'),
+    books: require('../../data/en/books.json'),
+    themes: require('../../data/en/themes.json'),
+    principles: require('../../data/en/principles.json'),
+    prompts: require('../../data/en/prompts.json'),
+    glossary: require('../../data/en/glossary.json'),
+    misattributions: require('../../data/en/misattributions.json'),
+    sections: [
+      require('../../data/en/sections/01.json'),
+      require('../../data/en/sections/02.json'),
+      require('../../data/en/sections/03.json'),
+      require('../../data/en/sections/04.json'),
+      require('../../data/en/sections/05.json'),
+      require('../../data/en/sections/06.json'),
+      require('../../data/en/sections/07.json'),
+      require('../../data/en/sections/08.json'),
+      require('../../data/en/sections/09.json'),
+      require('../../data/en/sections/10.json'),
+      require('../../data/en/sections/11.json'),
+      require('../../data/en/sections/12.json'),
+    ].flat(),
+    quotes: [
+      require('../../data/en/quotes/01.json'),
+      require('../../data/en/quotes/02.json'),
+      require('../../data/en/quotes/03.json'),
+      require('../../data/en/quotes/04.json'),
+      require('../../data/en/quotes/05.json'),
+      require('../../data/en/quotes/06.json'),
+      require('../../data/en/quotes/07.json'),
+      require('../../data/en/quotes/08.json'),
+      require('../../data/en/quotes/09.json'),
+      require('../../data/en/quotes/10.json'),
+      require('../../data/en/quotes/11.json'),
+      require('../../data/en/quotes/12.json'),
+    ].flat(),
+    episodes: [
+      require('../../data/en/episodes/01.json'),
+      require('../../data/en/episodes/02.json'),
+      require('../../data/en/episodes/03.json'),
+      require('../../data/en/episodes/04.json'),
+      require('../../data/en/episodes/05.json'),
+      require('../../data/en/episodes/06.json'),
+      require('../../data/en/episodes/07.json'),
+      require('../../data/en/episodes/08.json'),
+      require('../../data/en/episodes/09.json'),
+      require('../../data/en/episodes/10.json'),
+      require('../../data/en/episodes/11.json'),
+      require('../../data/en/episodes/12.json'),
+    ],
+  };
+}

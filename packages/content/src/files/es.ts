@@ -1,0 +1,56 @@
+import type { ContentFiles } from '../schemas';
+
+// Metro needs literal paths, and evaluates a required module only when the call runs.
+export function readSpanishFiles(): Record<keyof ContentFiles, unknown> {
+  return {
+    manifest: require('../../data/es/manifest.json'),
+    books: require('../../data/es/books.json'),
+    themes: require('../../data/es/themes.json'),
+    principles: require('../../data/es/principles.json'),
+    prompts: require('../../data/es/prompts.json'),
+    glossary: require('../../data/es/glossary.json'),
+    misattributions: require('../../data/es/misattributions.json'),
+    sections: [
+      require('../../data/es/sections/01.json'),
+      require('../../data/es/sections/02.json'),
+      require('../../data/es/sections/03.json'),
+      require('../../data/es/sections/04.json'),
+      require('../../data/es/sections/05.json'),
+      require('../../data/es/sections/06.json'),
+      require('../../data/es/sections/07.json'),
+      require('../../data/es/sections/08.json'),
+      require('../../data/es/sections/09.json'),
+      require('../../data/es/sections/10.json'),
+      require('../../data/es/sections/11.json'),
+      require('../../data/es/sections/12.json'),
+    ].flat(),
+    quotes: [
+      require('../../data/es/quotes/01.json'),
+      require('../../data/es/quotes/02.json'),
+      require('../../data/es/quotes/03.json'),
+      require('../../data/es/quotes/04.json'),
+      require('../../data/es/quotes/05.json'),
+      require('../../data/es/quotes/06.json'),
+      require('../../data/es/quotes/07.json'),
+      require('../../data/es/quotes/08.json'),
+      require('../../data/es/quotes/09.json'),
+      require('../../data/es/quotes/10.json'),
+      require('../../data/es/quotes/11.json'),
+      require('../../data/es/quotes/12.json'),
+    ].flat(),
+    episodes: [
+      require('../../data/es/episodes/01.json'),
+      require('../../data/es/episodes/02.json'),
+      require('../../data/es/episodes/03.json'),
+      require('../../data/es/episodes/04.json'),
+      require('../../data/es/episodes/05.json'),
+      require('../../data/es/episodes/06.json'),
+      require('../../data/es/episodes/07.json'),
+      require('../../data/es/episodes/08.json'),
+      require('../../data/es/episodes/09.json'),
+      require('../../data/es/episodes/10.json'),
+      require('../../data/es/episodes/11.json'),
+      require('../../data/es/episodes/12.json'),
+    ],
+  };
+}

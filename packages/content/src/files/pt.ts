@@ -1,0 +1,56 @@
+import type { ContentFiles } from '../schemas';
+
+// Metro needs literal paths, and evaluates a required module only when the call runs.
+export function readPortugueseFiles(): Record<keyof ContentFiles, unknown> {
+  return {
+    manifest: require('../../data/pt/manifest.json'),
+    books: require('../../data/pt/books.json'),
+    themes: require('../../data/pt/themes.json'),
+    principles: require('../../data/pt/principles.json'),
+    prompts: require('../../data/pt/prompts.json'),
+    glossary: require('../../data/pt/glossary.json'),
+    misattributions: require('../../data/pt/misattributions.json'),
+    sections: [
+      require('../../data/pt/sections/01.json'),
+      require('../../data/pt/sections/02.json'),
+      require('../../data/pt/sections/03.json'),
+      require('../../data/pt/sections/04.json'),
+      require('../../data/pt/sections/05.json'),
+      require('../../data/pt/sections/06.json'),
+      require('../../data/pt/sections/07.json'),
+      require('../../data/pt/sections/08.json'),
+      require('../../data/pt/sections/09.json'),
+      require('../../data/pt/sections/10.json'),
+      require('../../data/pt/sections/11.json'),
+      require('../../data/pt/sections/12.json'),
+    ].flat(),
+    quotes: [
+      require('../../data/pt/quotes/01.json'),
+      require('../../data/pt/quotes/02.json'),
+      require('../../data/pt/quotes/03.json'),
+      require('../../data/pt/quotes/04.json'),
+      require('../../data/pt/quotes/05.json'),
+      require('../../data/pt/quotes/06.json'),
+      require('../../data/pt/quotes/07.json'),
+      require('../../data/pt/quotes/08.json'),
+      require('../../data/pt/quotes/09.json'),
+      require('../../data/pt/quotes/10.json'),
+      require('../../data/pt/quotes/11.json'),
+      require('../../data/pt/quotes/12.json'),
+    ].flat(),
+    episodes: [
+      require('../../data/pt/episodes/01.json'),
+      require('../../data/pt/episodes/02.json'),
+      require('../../data/pt/episodes/03.json'),
+      require('../../data/pt/episodes/04.json'),
+      require('../../data/pt/episodes/05.json'),
+      require('../../data/pt/episodes/06.json'),
+      require('../../data/pt/episodes/07.json'),
+      require('../../data/pt/episodes/08.json'),
+      require('../../data/pt/episodes/09.json'),
+      require('../../data/pt/episodes/10.json'),
+      require('../../data/pt/episodes/11.json'),
+      require('../../data/pt/episodes/12.json'),
+    ],
+  };
+}

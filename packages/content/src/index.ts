@@ -1,0 +1,3 @@
+export * from './loadContent';
+export * from './paragraphs';
+export * from './schemas';

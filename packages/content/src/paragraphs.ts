@@ -1,0 +1,3 @@
+export function splitParagraphs(text: string): string[] {
+  return text.split('\n\n');
+}
