@@ -1,1 +1,6 @@
+export * from './authMessages';
 export * from './conflictCopy';
+export * from './errors';
+export * from './mergeRecord';
+export * from './pushBatches';
+export * from './syncMessages';
