@@ -1,0 +1,86 @@
+import { createReadStream, statSync } from 'node:fs';
+import { Readable } from 'node:stream';
+
+import type { Context, HonoRequest } from 'hono';
+import parseRange, { type Range } from 'range-parser';
+
+import { ApiError } from './apiError';
+
+const CACHE_CONTROL = 'public, max-age=86400';
+// The error results of range-parser.
+const UNSATISFIABLE_RANGE = -1;
+const MALFORMED_RANGE = -2;
+
+interface FileMetadata {
+  size: number;
+  etag: string;
+  lastModified: string;
+}
+
+function readFileMetadata(filePath: string): FileMetadata {
+  const stats = statSync(filePath, { throwIfNoEntry: false });
+  if (!stats) {
+    throw new ApiError('not_found', 'The file does not exist');
+  }
+  const { size, mtime } = stats;
+  return { size, etag: `"${size}-${mtime.getTime()}"`, lastModified: mtime.toUTCString() };
+}
+
+function isClientCacheFresh(request: HonoRequest, { etag, lastModified }: FileMetadata): boolean {
+  const cachedEtags = request.header('If-None-Match');
+  return cachedEtags
+    ? cachedEtags.includes(etag)
+    : request.header('If-Modified-Since') === lastModified;
+}
+
+/** Returns undefined for the whole file, as RFC 9110 allows for malformed or multiple ranges. */
+function selectRange(request: HonoRequest, file: FileMetadata): Range | undefined {
+  const rangeHeader = request.header('Range');
+  const validator = request.header('If-Range') ?? file.etag;
+  if (!rangeHeader?.startsWith('bytes=') || ![file.etag, file.lastModified].includes(validator)) {
+    return undefined;
+  }
+  const ranges = parseRange(file.size, rangeHeader, { combine: true });
+  if (ranges === UNSATISFIABLE_RANGE) {
+    throw new ApiError(
+      'range_not_satisfiable',
+      `Range is outside the ${file.size} bytes of the file`,
+      {
+        'Content-Range': `bytes */${file.size}`,
+      },
+    );
+  }
+  return ranges === MALFORMED_RANGE || ranges.length > 1 ? undefined : ranges[0];
+}
+
+/** Streams a public file, with support for `Range` and conditional requests. */
+export function sendFile(context: Context, filePath: string, contentType: string): Response {
+  const file = readFileMetadata(filePath);
+  const cacheHeaders = {
+    'Cache-Control': CACHE_CONTROL,
+    ETag: file.etag,
+    'Last-Modified': file.lastModified,
+  };
+  if (isClientCacheFresh(context.req, file)) {
+    return context.body(null, 304, cacheHeaders);
+  }
+
+  const range = selectRange(context.req, file);
+  const status = range ? 206 : 200;
+  const headers = {
+    ...cacheHeaders,
+    'Accept-Ranges': 'bytes',
+    'Content-Type': contentType,
+    'Content-Length': String(range ? range.end - range.start + 1 : file.size),
+    ...(range && { 'Content-Range': `bytes ${range.start}-${range.end}/${file.size}` }),
+  };
+  // Hono discards the body of a HEAD response without closing its file.
+  if (context.req.method === 'HEAD') {
+    return context.body(null, status, headers);
+  }
+  const stream = Readable.toWeb(createReadStream(filePath, range), {
+    // The default strategy counts chunks against a limit meant for bytes, and buffers the whole file.
+    strategy: { highWaterMark: 1 },
+  });
+  return context.body(stream as ReadableStream, status, headers);
+}
