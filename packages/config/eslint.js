@@ -11,13 +11,19 @@ import { hermesConfigs } from './eslint.hermes.js';
 
 export function createEslintConfig(rootDirectory) {
   return defineConfig(
-    globalIgnores(['**/dist/', '**/.expo/', 'apps/mobile/{ios,android}/', 'test-results/']),
+    globalIgnores([
+      '**/dist/',
+      '**/.expo/',
+      'apps/mobile/{ios,android,dev/public}/',
+      'test-results/',
+    ]),
     js.configs.recommended,
     {
       plugins: { 'simple-import-sort': simpleImportSort },
       rules: {
         'simple-import-sort/imports': 'error',
         eqeqeq: 'error',
+        'no-unused-vars': ['error', { ignoreRestSiblings: true }],
         'no-nested-ternary': 'error',
       },
     },
