@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { useAnnouncement } from '../hooks/useAnnouncement';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message: string | undefined }): ReactElement | null {
+  useAnnouncement(message);
+  if (!message) {
+    return null;
+  }
+  return (
+    <Text role="alert" variant="label" color="danger">
+      {message}
+    </Text>
+  );
+}

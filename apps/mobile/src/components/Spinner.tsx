@@ -1,0 +1,12 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { useAppTheme } from '../theme';
+
+export function Spinner(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ActivityIndicator aria-label={t('common.loading')} color={useAppTheme().colors.primaryText} />
+  );
+}

@@ -1,0 +1,7 @@
+import { type ContentPackage, loadContent } from '@portico/content';
+
+import { useLanguage } from '../i18n/useLanguage';
+
+export function useContent(): ContentPackage {
+  return loadContent(useLanguage());
+}
