@@ -1,0 +1,2 @@
+/** One function per module-level zustand store, which restores its initial state. */
+export const storeResetters = new Set<() => void>();
