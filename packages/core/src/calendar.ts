@@ -10,6 +10,10 @@ import {
 
 export const DAYS_PER_WEEK = 7;
 
+export function getCalendarYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
 export function getMonthStart(date: CalendarDate): CalendarDate {
   return `${date.slice(0, 7)}-01`;
 }

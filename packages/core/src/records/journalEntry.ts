@@ -11,7 +11,8 @@ export const JOURNAL_ENTRY_TYPES = ['morning', 'evening', 'free', 'prompt'] as c
 export type JournalEntryType = (typeof JOURNAL_ENTRY_TYPES)[number];
 
 /** The entry types that allow at most one entry per date. */
-export type DailyEntryType = 'morning' | 'evening';
+export const DAILY_ENTRY_TYPES = ['morning', 'evening'] as const;
+export type DailyEntryType = (typeof DAILY_ENTRY_TYPES)[number];
 
 export function isDailyEntryType(type: JournalEntryType): type is DailyEntryType {
   return type === 'morning' || type === 'evening';

@@ -1,11 +1,6 @@
-import {
-  type CalendarDate,
-  type DailyEntryType,
-  deriveDailyEntryId,
-  type JournalEntryData,
-} from '@portico/core';
+import type { CalendarDate, DailyEntryType, JournalEntryData } from '@portico/core';
 
-import { getRecordData } from '../../../db/recordRepository';
+import { getDailyEntry } from '../../../db/journalHistoryRepository';
 import { useStoreQuery } from '../../../hooks/useStoreQuery';
 
 export function useDailyEntryQuery(
@@ -15,6 +10,6 @@ export function useDailyEntryQuery(
   return useStoreQuery({
     queryKey: ['dailyEntry', type, date],
     topics: ['journalEntry'],
-    readData: (store) => getRecordData(store, 'journalEntry', deriveDailyEntryId(type, date)),
+    readData: (store) => getDailyEntry(store, type, date),
   });
 }
