@@ -1,0 +1,3 @@
+import type { HabitData } from '../records';
+
+export type Habit = HabitData & { id: string };

@@ -1,0 +1,3 @@
+export * from './checkInWindow';
+export * from './habit';
+export * from './schedules';
