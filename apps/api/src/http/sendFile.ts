@@ -1,7 +1,7 @@
 import { createReadStream, statSync } from 'node:fs';
 import { Readable } from 'node:stream';
 
-import type { Context, HonoRequest } from 'hono';
+import type { Context } from 'hono';
 import parseRange, { type Range } from 'range-parser';
 
 import { ApiError } from './apiError';
@@ -26,7 +26,7 @@ function readFileMetadata(filePath: string): FileMetadata {
   return { size, etag: `"${size}-${mtime.getTime()}"`, lastModified: mtime.toUTCString() };
 }
 
-function isClientCacheFresh(request: HonoRequest, { etag, lastModified }: FileMetadata): boolean {
+function isClientCacheFresh({ req: request }: Context, { etag, lastModified }: FileMetadata): boolean {
   const cachedEtags = request.header('If-None-Match');
   return cachedEtags
     ? cachedEtags.includes(etag)
@@ -34,11 +34,15 @@ function isClientCacheFresh(request: HonoRequest, { etag, lastModified }: FileMe
 }
 
 /** Returns undefined for the whole file, as RFC 9110 allows for malformed or multiple ranges. */
-function selectRange(request: HonoRequest, file: FileMetadata): Range | undefined {
+function selectRange({ req: request }: Context, file: FileMetadata): Range | undefined {
   const rangeHeader = request.header('Range');
   const validator = request.header('If-Range') ?? file.etag;
   if (!rangeHeader?.startsWith('bytes=') || ![file.etag, file.lastModified].includes(validator)) {
     return undefined;
+  }
+  // range-parser rejects a suffix that is longer than the file, which RFC 9110 defines as valid.
+  if (Number(/^bytes=-(\d+)$/.exec(rangeHeader)?.[1]) > file.size) {
+    return { start: 0, end: file.size - 1 };
   }
   const ranges = parseRange(file.size, rangeHeader, { combine: true });
   if (ranges === UNSATISFIABLE_RANGE) {
@@ -61,11 +65,11 @@ export function sendFile(context: Context, filePath: string, contentType: string
     ETag: file.etag,
     'Last-Modified': file.lastModified,
   };
-  if (isClientCacheFresh(context.req, file)) {
+  if (isClientCacheFresh(context, file)) {
     return context.body(null, 304, cacheHeaders);
   }
 
-  const range = selectRange(context.req, file);
+  const range = selectRange(context, file);
   const status = range ? 206 : 200;
   const headers = {
     ...cacheHeaders,

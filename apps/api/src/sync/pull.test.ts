@@ -1,0 +1,62 @@
+import { MAX_PULL_BYTE_COUNT } from '@portico/core';
+import { describe, expect, it } from 'vitest';
+
+import { readError } from '../../test/httpClient';
+import { buildEntries, buildEntry } from '../../test/recordBuilders';
+import { EMAIL, setUpSession } from '../../test/setUpTestServer';
+
+const CURSOR_ERROR = { status: 409, code: 'cursor_invalid' };
+
+describe('GET /sync', () => {
+  it('returns an empty page for a new account', async () => {
+    const { server, session } = await setUpSession();
+    expect(await server.pullPage(session)).toMatchObject({ records: [], hasMore: false });
+  });
+
+  it('returns the records written after the cursor, whatever their updatedAt', async () => {
+    const { server, session } = await setUpSession();
+    await server.pushRecords(session, [{ ...buildEntry('future'), updatedAt: Date.parse('2999') }]);
+    const { cursor } = await server.pullPage(session);
+    const pastEntry = { ...buildEntry('past'), updatedAt: 1 };
+    await server.pushRecords(session, [pastEntry]);
+    expect((await server.pullPage(session, cursor)).records).toEqual([pastEntry]);
+  });
+
+  it('limits a page to 1,000 records', async () => {
+    const { server, session } = await setUpSession();
+    for (const entryCount of [500, 500, 1]) {
+      await server.pushRecords(session, buildEntries(entryCount));
+    }
+    const page = await server.pullPage(session);
+    expect(page.records).toHaveLength(1000);
+    expect(page.hasMore).toBe(true);
+  });
+
+  it('limits a page by its size in bytes', async () => {
+    const { server, session } = await setUpSession();
+    await server.pushRecords(session, buildEntries(15, '語'.repeat(20_000)));
+    await server.pushRecords(session, buildEntries(15, '語'.repeat(20_000)));
+    const page = await server.pullPage(session);
+    expect(Buffer.byteLength(JSON.stringify(page.records))).toBeLessThan(MAX_PULL_BYTE_COUNT);
+    expect(page.hasMore).toBe(true);
+  });
+
+  it('returns 409 for a malformed cursor', async () => {
+    const { server, session } = await setUpSession();
+    expect(readError(await server.requestPage(session, '1799400000000'))).toEqual(CURSOR_ERROR);
+  });
+
+  it('returns 409 for a cursor beyond the last write', async () => {
+    const { server, session } = await setUpSession();
+    const cursor = (await server.pullPage(session)).cursor.replace(/0$/, '1');
+    expect(readError(await server.requestPage(session, cursor))).toEqual(CURSOR_ERROR);
+  });
+
+  it('returns 409 for a cursor from before the server was emptied', async () => {
+    const { server, session } = await setUpSession();
+    const { cursor } = await server.pullPage(session);
+    server.resetDatabase();
+    const response = await server.requestPage(await server.signIn(EMAIL), cursor);
+    expect(readError(response)).toEqual(CURSOR_ERROR);
+  });
+});
