@@ -37,6 +37,10 @@ export function listDoneCheckIns(
   return getDoneCheckInsStatement(store.database).all({ fromDate, toDate });
 }
 
+export function isCheckInDone(store: LocalStore, { habitId, date }: CheckInKey): boolean {
+  return getRecordData(store, 'checkIn', deriveCheckInId(habitId, date))?.state === 'done';
+}
+
 /**
  * Records or undoes a check-in. Returns false and writes nothing if the habit does not exist, or
  * if `date` precedes the habit or is outside the check-in window that ends on `today`.
@@ -51,7 +55,7 @@ export function setCheckIn(
     return false;
   }
   const id = deriveCheckInId(habitId, date);
-  const wasDone = getRecordData(store, 'checkIn', id)?.state === 'done';
+  const wasDone = isCheckInDone(store, { habitId, date });
   if (isDone && !wasDone) {
     saveRecord(store, 'checkIn', id, { habitId, date, state: 'done' });
   } else if (!isDone && wasDone) {

@@ -3,7 +3,7 @@ import type { HabitSchedule } from '../records';
 import { findHabitSchedule } from './schedules';
 
 /** Returns the dates that accept a check-in or an undo, oldest first. */
-export function listCheckInDates(today: CalendarDate): [CalendarDate, CalendarDate, CalendarDate] {
+export function listCheckInDates(today: CalendarDate): CalendarDate[] {
   return [addCalendarDays(today, -2), addCalendarDays(today, -1), today];
 }
 

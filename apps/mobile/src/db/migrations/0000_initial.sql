@@ -1,3 +1,8 @@
+CREATE TABLE `backfill_checkpoints` (
+	`habit_id` text PRIMARY KEY NOT NULL,
+	`next_date` text NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `check_ins` (
 	`id` text PRIMARY KEY NOT NULL,
 	`updated_at` integer NOT NULL,

@@ -27,3 +27,12 @@ export const checkIns = sqliteTable(
     index('check_ins_by_date').on(table.state, table.date, table.habitId),
   ],
 );
+
+/**
+ * A habit's `missed` check-ins are correct for every date before `nextDate`. Triggers keep this
+ * true: deleting a check-in moves `nextDate` back, and a schedule change deletes the checkpoint.
+ */
+export const backfillCheckpoints = sqliteTable('backfill_checkpoints', {
+  habitId: text('habit_id').primaryKey(),
+  nextDate: text('next_date').notNull(),
+});
