@@ -1,0 +1,17 @@
+import type { Entitlement } from '@portico/core';
+
+import { type BillingEntitlement, FREE_ENTITLEMENT } from '../platform/billing';
+import { defineDeviceValue, setDeviceValue } from './deviceValueRepository';
+import type { LocalStore } from './LocalStore';
+
+export const ENTITLEMENT = defineDeviceValue<Entitlement>('entitlement', {
+  ...FREE_ENTITLEMENT,
+  checkedAt: 0,
+});
+
+export function saveEntitlement(
+  store: LocalStore,
+  { premium, expiresAt }: BillingEntitlement,
+): void {
+  setDeviceValue(store, ENTITLEMENT, { premium, expiresAt, checkedAt: Date.now() });
+}

@@ -1,0 +1,2 @@
+export * from './contentAccess';
+export * from './entitlement';
