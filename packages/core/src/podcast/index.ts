@@ -1,0 +1,2 @@
+export * from './listeningProgress';
+export * from './playbackTime';
