@@ -8,5 +8,5 @@ export interface Account {
 /** The signed-in account, or null for a guest. */
 export const ACCOUNT = defineDeviceValue<Account | null>('account', null);
 
-/** The random id of this installation, which is also its sync `deviceId`. Set at first launch. */
+/** The random id of this installation. Set at first launch. */
 export const INSTALL_ID = defineDeviceValue('installId', '');

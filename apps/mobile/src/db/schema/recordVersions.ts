@@ -1,8 +1,11 @@
 import type { RecordType } from '@portico/core';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** `pending` records form the sync queue. `rejected` records were refused by the server. */
-export type SyncStatus = 'pending' | 'synced' | 'rejected';
+/**
+ * `pending` records form the sync queue. `rejected` records were refused by the server. `local` is
+ * a guest's tombstone of a record that was never synced: it is not pushed, and a pull replaces it.
+ */
+export type SyncStatus = 'pending' | 'synced' | 'rejected' | 'local';
 
 /** One row per record of any type. After a delete, this row alone remains as the tombstone. */
 export const recordVersions = sqliteTable(

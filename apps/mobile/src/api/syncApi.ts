@@ -1,0 +1,31 @@
+import {
+  type PullResponse,
+  pullResponseSchema,
+  type PushRequest,
+  pushResponseSchema,
+  type PushResult,
+} from '@portico/core';
+
+import type { ApiSession } from './ApiSession';
+
+// Transfers a full batch or page at 70 kbit/s.
+const TRANSFER_TIMEOUT_MS = 120_000;
+
+export type PushPath = '/sync' | '/auth/guest-merge';
+
+export async function pushRecords(
+  session: ApiSession,
+  url: PushPath,
+  data: PushRequest,
+): Promise<PushResult[]> {
+  return pushResponseSchema.parse(
+    await session.sendRequest({ method: 'post', url, data, timeout: TRANSFER_TIMEOUT_MS }),
+  ).results;
+}
+
+export async function pullPage(session: ApiSession, cursor: string | null): Promise<PullResponse> {
+  const params = { since: cursor ?? undefined };
+  return pullResponseSchema.parse(
+    await session.sendRequest({ url: '/sync', params, timeout: TRANSFER_TIMEOUT_MS }),
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../../components/Card';
+import { ScreenScrollView } from '../../../components/ScreenScrollView';
+import { StackScreen } from '../../../components/StackScreen';
+import { Text } from '../../../components/Text';
+import { spacing } from '../../../theme';
+
+interface SignInLayoutProps {
+  title: string;
+  illustration: ReactNode;
+  heading: string;
+  message: string;
+  footnote: string;
+  /** The form. */
+  children: ReactNode;
+}
+
+export function SignInLayout({
+  title,
+  illustration,
+  heading,
+  message,
+  footnote,
+  children,
+}: SignInLayoutProps): ReactElement {
+  return (
+    <StackScreen title={title}>
+      <ScreenScrollView>
+        <View style={styles.introduction}>
+          <View style={styles.illustration}>{illustration}</View>
+          <Text variant="sheetTitle" role="heading" align="center">
+            {heading}
+          </Text>
+          <Text color="textSecondary" align="center">
+            {message}
+          </Text>
+        </View>
+        <Card>{children}</Card>
+        <Text variant="secondary" color="textSecondary" align="center" style={styles.footnote}>
+          {footnote}
+        </Text>
+      </ScreenScrollView>
+    </StackScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { gap: spacing.xs, padding: spacing.sm },
+  illustration: { alignItems: 'center', marginBottom: spacing.sm },
+  footnote: { paddingHorizontal: spacing.sm },
+});

@@ -1,0 +1,108 @@
+import { createStore } from 'zustand/vanilla';
+
+import { ApiError } from '../../api/ApiError';
+import type { ApiSession } from '../../api/ApiSession';
+import { pullPage } from '../../api/syncApi';
+import { getDeviceValue, setDeviceValue } from '../../db/deviceValueRepository';
+import type { LocalStore } from '../../db/LocalStore';
+import { readPushBatch } from '../../db/syncQueueRepository';
+import {
+  applyPulledPage,
+  applyPushResults,
+  LAST_SYNCED_AT,
+  queueFullSync,
+  SYNC_CURSOR,
+  SYNC_DEVICE_ID,
+} from '../../db/syncRepository';
+import { logWarning } from '../../logger';
+import type { AccountService } from '../account/AccountService';
+import { sendPushBatch } from './sendPushBatch';
+
+export interface SyncProgress {
+  phase: 'idle' | 'push' | 'pull';
+  /** The number of records transferred in this phase. */
+  recordCount: number;
+}
+
+const IDLE_PROGRESS: SyncProgress = { phase: 'idle', recordCount: 0 };
+
+/**
+ * Exchanges records with the server. Each batch and page is one transaction, so a sync can stop
+ * at any request, and the JS thread is free between them. `SyncScheduler` decides when it runs.
+ */
+export class SyncEngine {
+  readonly progressStore = createStore<SyncProgress>(() => IDLE_PROGRESS);
+  private activeSync: Promise<number> | null = null;
+
+  constructor(
+    private readonly store: LocalStore,
+    private readonly accountService: AccountService,
+  ) {}
+
+  /** Makes one attempt and resolves with its completion time. Concurrent calls share it. */
+  syncRecords(): Promise<number> {
+    this.activeSync ??= this.runSync().finally(() => {
+      this.activeSync = null;
+      this.progressStore.setState(IDLE_PROGRESS);
+    });
+    return this.activeSync;
+  }
+
+  private async runSync(): Promise<number> {
+    const session = this.accountService.getSession();
+    await this.accountService.resolveDeletionRequest();
+    try {
+      await this.exchangeRecords(session);
+    } catch (error) {
+      if (!(error instanceof ApiError && error.hasCode('cursor_invalid'))) {
+        throw error;
+      }
+      queueFullSync(this.store);
+      await this.exchangeRecords(session);
+    }
+    const syncedAt = Date.now();
+    setDeviceValue(this.store, LAST_SYNCED_AT, syncedAt);
+    return syncedAt;
+  }
+
+  private async exchangeRecords(session: ApiSession): Promise<void> {
+    // Only a cursor reveals that a restore lost acknowledged records, so one precedes every push.
+    if (getDeviceValue(this.store, SYNC_CURSOR) === null) {
+      await this.pullChanges(session);
+    }
+    await this.pushChanges(session);
+    await this.pullChanges(session);
+  }
+
+  /** Makes one pass over the queue, so a record that changes continually cannot delay the pull. */
+  private async pushChanges(session: ApiSession): Promise<void> {
+    const { store } = this;
+    const path = getDeviceValue(store, LAST_SYNCED_AT) === null ? '/auth/guest-merge' : '/sync';
+    const deviceId = getDeviceValue(store, SYNC_DEVICE_ID);
+    let recordCount = 0;
+    let batch = readPushBatch(store);
+    while (batch) {
+      this.progressStore.setState({ phase: 'push', recordCount });
+      const results = await sendPushBatch(session, path, { deviceId, records: batch.records });
+      applyPushResults(store, batch.records, results);
+      const invalidResults = results.filter(({ status }) => status === 'invalid');
+      if (invalidResults.length > 0) {
+        logWarning('Rejected records were removed from the sync queue', invalidResults);
+      }
+      recordCount += batch.records.length;
+      batch = readPushBatch(store, batch.lastRowId);
+    }
+  }
+
+  private async pullChanges(session: ApiSession): Promise<void> {
+    let recordCount = 0;
+    let hasMore = true;
+    while (hasMore) {
+      this.progressStore.setState({ phase: 'pull', recordCount });
+      const page = await pullPage(session, getDeviceValue(this.store, SYNC_CURSOR));
+      applyPulledPage(this.store, page);
+      recordCount += page.records.length;
+      hasMore = page.hasMore;
+    }
+  }
+}

@@ -1,0 +1,123 @@
+import { deriveCheckInId, MAX_JOURNAL_BODY_LENGTH, RECORD_TYPES } from '@portico/core';
+import times from 'lodash/times';
+import { describe, expect, it, vi } from 'vitest';
+
+import { buildRecordOfEachType } from '../../../../api/test/recordBuilders';
+import { insertCheckIn, insertHabit } from '../../../test/builders/habit';
+import { insertJournalEntry } from '../../../test/builders/journalEntry';
+import { syncClients } from '../../../test/sync/createSyncClient';
+import { deliverRequest, dropRequest } from '../../../test/sync/RequestInterceptor';
+import { setUpClient, setUpClientPair } from '../../../test/sync/setUpClients';
+import { listEntryBodies, listLiveRecords } from '../../../test/sync/storeContents';
+import type { LocalStore } from '../../db/LocalStore';
+import { deleteRecord, getRecordData, putRecord } from '../../db/recordRepository';
+import { checkIns } from '../../db/schema/habits';
+import type { SyncProgress } from './SyncEngine';
+
+function insertRecordOfEachType(store: LocalStore): void {
+  buildRecordOfEachType().forEach((record) => putRecord(store, record, 'pending'));
+}
+
+describe('syncRecords', () => {
+  it('transfers a record of every type', async () => {
+    const { first, second } = await setUpClientPair();
+    insertRecordOfEachType(first.store);
+
+    await syncClients(first, second);
+
+    const records = listLiveRecords(second.store);
+    expect(records.map(({ type }) => type)).toEqual(RECORD_TYPES.toSorted());
+    expect(records).toEqual(listLiveRecords(first.store));
+  });
+
+  it('transfers the deletion of a record of every type', async () => {
+    const { first, second } = await setUpClientPair();
+    insertRecordOfEachType(first.store);
+    await syncClients(first, second);
+
+    listLiveRecords(second.store).forEach(({ type, id }) => deleteRecord(second.store, type, id));
+    await syncClients(first, second);
+
+    expect(listLiveRecords(first.store)).toEqual([]);
+  });
+
+  it('replaces a later missed check-in with the done check-in of another device', async () => {
+    const { first, second } = await setUpClientPair();
+    const date = '2027-01-08';
+    const habitId = insertHabit(first.store);
+    const id = deriveCheckInId(habitId, date);
+    insertCheckIn(first.store, habitId, date);
+    second.store.database
+      .insert(checkIns)
+      .values({ id, habitId, date, state: 'missed', updatedAt: Date.now() + 60_000 })
+      .run();
+
+    await syncClients(second, first);
+
+    expect(getRecordData(first.store, 'checkIn', id)?.state).toBe('done');
+    expect(getRecordData(second.store, 'checkIn', id)?.state).toBe('done');
+  });
+
+  it('transfers 500 entries of 20,000 multi-byte characters', async () => {
+    const { server, first, second } = await setUpClientPair();
+    const body = '徳'.repeat(MAX_JOURNAL_BODY_LENGTH);
+    times(500, () => insertJournalEntry(first.store, { body }));
+
+    await syncClients(first, second);
+
+    expect(listEntryBodies(second.store).filter((text) => text === body).length).toBe(500);
+    expect(server.logLines.join()).not.toContain('"status":413');
+  });
+
+  it('reports progress after each batch and page', async () => {
+    const { client } = await setUpClient();
+    times(1100, () => insertJournalEntry(client.store));
+    const progressLog: SyncProgress[] = [];
+    client.engine.progressStore.subscribe((progress) => progressLog.push(progress));
+
+    await client.engine.syncRecords();
+
+    expect(progressLog).toEqual([
+      { phase: 'push', recordCount: 0 },
+      { phase: 'push', recordCount: 500 },
+      { phase: 'push', recordCount: 1000 },
+      { phase: 'pull', recordCount: 0 },
+      { phase: 'pull', recordCount: 1000 },
+      { phase: 'idle', recordCount: 0 },
+    ]);
+  });
+
+  it('resumes an interrupted pull after its last committed page', async () => {
+    const { first, second } = await setUpClientPair();
+    times(1100, () => insertJournalEntry(first.store));
+    await first.engine.syncRecords();
+    second.interceptor.handlerQueue = [deliverRequest, dropRequest];
+    await expect(second.engine.syncRecords()).rejects.toThrow('Network Error');
+    const previousPullCount = second.interceptor.countRequests('GET /sync');
+
+    await second.engine.syncRecords();
+
+    expect(listEntryBodies(second.store)).toHaveLength(1100);
+    expect(second.interceptor.countRequests('GET /sync')).toBe(previousPullCount + 1);
+  });
+
+  it('does not rewrite its own records when it pulls them', async () => {
+    const { client } = await setUpClient();
+    insertJournalEntry(client.store);
+    const handleChange = vi.fn();
+    client.store.subscribeToChanges(['journalEntry'], handleChange);
+
+    await client.engine.syncRecords();
+
+    expect(handleChange).not.toHaveBeenCalled();
+  });
+
+  it('shares one attempt between concurrent calls', async () => {
+    const { client } = await setUpClient();
+    insertJournalEntry(client.store);
+
+    await Promise.all([client.engine.syncRecords(), client.engine.syncRecords()]);
+
+    expect(client.interceptor.countRequests('POST /sync')).toBe(1);
+  });
+});
