@@ -189,6 +189,11 @@ describe('an acknowledged version uploaded again to a restored server', () => {
     expect(mergeRecord(stored, acknowledged).conflictCopy?.data.body).toBe('earlier');
   });
 
+  it('is copied when the edit of an earlier version was itself edited', () => {
+    const nextEdit = buildEntry('next', { deviceId: 'b', updatedAt: 40, baseUpdatedAt: 30 });
+    expect(mergeInOrder(laterEdit, nextEdit, acknowledged).conflictCopy?.data.body).toBe('earlier');
+  });
+
   it('is copied when the uploading device saves a draft that started before it', () => {
     const draft = buildEntry('draft', { deviceId: 'a', updatedAt: 30, baseUpdatedAt: 10 });
     expect(mergeRecord(acknowledged, draft).conflictCopy?.data.body).toBe('earlier');

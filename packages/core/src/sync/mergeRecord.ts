@@ -1,7 +1,7 @@
 import { hasSameJournalText, type LiveRecord, type SyncRecord } from '../records';
 import { createConflictCopy } from './conflictCopy';
 
-const MAX_REPLACED_VERSION_COUNT = 16;
+const MAX_REPLACED_VERSION_COUNT = 200;
 
 /** A version of a record, and the device that sent it. */
 export interface DeviceRecord {
@@ -12,13 +12,11 @@ export interface DeviceRecord {
 export interface ReplacedVersion {
   deviceId: string;
   updatedAt: number;
+  baseUpdatedAt: number | null;
 }
 
 export interface StoredRecord extends DeviceRecord {
-  /**
-   * The last version from each device that was stored and later replaced. It identifies the retry
-   * of an applied push, which `updatedAt` alone cannot: two devices can produce the same value.
-   */
+  /** The versions of a journal entry that were stored before this one, without their text. */
   replacedVersions?: ReplacedVersion[];
 }
 
@@ -76,24 +74,31 @@ function isStoredUnseen(stored: StoredRecord, incoming: DeviceRecord): boolean {
 }
 
 /** Returns whether `stored` was written without knowledge of `incoming`. */
-function isIncomingUnseen(stored: StoredRecord, { record, deviceId }: DeviceRecord): boolean {
-  const isRetry = stored.replacedVersions?.some(
-    (version) => version.deviceId === deviceId && version.updatedAt === record.updatedAt,
+function isIncomingUnseen(stored: StoredRecord, incoming: DeviceRecord): boolean {
+  const { replacedVersions = [] } = stored;
+  const { updatedAt } = incoming.record;
+  // Two devices can produce the same updatedAt, so a retry must also match the device.
+  const isRetry = replacedVersions.some(
+    (version) => version.deviceId === incoming.deviceId && version.updatedAt === updatedAt,
   );
   if (isRetry) {
     return false;
   }
   // A restored server can lose an acknowledged version and then accept an edit of an earlier one.
-  const hasEarlierBase = (stored.record.baseUpdatedAt ?? -Infinity) < record.updatedAt;
-  return isEdited(record) || hasEarlierBase;
+  const laterVersions = replacedVersions.filter((version) => version.updatedAt > updatedAt);
+  const isSkipped = [...laterVersions, stored.record].some(
+    ({ baseUpdatedAt }) => baseUpdatedAt === null || baseUpdatedAt < updatedAt,
+  );
+  return isEdited(incoming.record) || isSkipped;
 }
 
 function appendReplacedVersion(stored: StoredRecord): ReplacedVersion[] {
   const { record, deviceId, replacedVersions = [] } = stored;
-  return [
-    ...replacedVersions.filter((version) => version.deviceId !== deviceId),
-    { deviceId, updatedAt: record.updatedAt },
-  ].slice(-MAX_REPLACED_VERSION_COUNT);
+  if (record.type !== 'journalEntry') {
+    return [];
+  }
+  const version = { deviceId, updatedAt: record.updatedAt, baseUpdatedAt: record.baseUpdatedAt };
+  return [...replacedVersions, version].slice(-MAX_REPLACED_VERSION_COUNT);
 }
 
 function isLiveJournalEntry(record: SyncRecord): record is LiveRecord<'journalEntry'> {
