@@ -1,0 +1,25 @@
+import type { CalendarDate } from '../dates';
+import { MAX_SCORED_ENTRIES_PER_DAY, POINTS_PER_RECORD } from './points';
+
+/** `book` and `episode` are completions. `reading` and `listening` are an item's latest session. */
+export type CitadelActivity = { date: CalendarDate } & (
+  | { kind: 'book'; bookId: number }
+  | { kind: 'reading'; sectionId: string }
+  | { kind: 'episode' | 'listening'; episodeId: string }
+  | { kind: 'exercise'; principleId: string }
+  | { kind: 'journalEntry' | 'checkIn'; count: number }
+);
+
+export function calculateActivityPoints(activity: CitadelActivity): number {
+  switch (activity.kind) {
+    case 'reading':
+    case 'listening':
+      return 0;
+    case 'journalEntry':
+      return Math.min(activity.count, MAX_SCORED_ENTRIES_PER_DAY) * POINTS_PER_RECORD.journalEntry;
+    case 'checkIn':
+      return activity.count * POINTS_PER_RECORD.checkIn;
+    default:
+      return POINTS_PER_RECORD[activity.kind];
+  }
+}
