@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+
+import { type HabitFormValues, syncRecordSchema } from '@portico/core';
+import times from 'lodash/times';
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { insertCheckIn, insertHabit } from '../../test/builders/habit';
+import { createTestStore } from '../../test/database';
+import { isCheckInDone } from './checkInRepository';
+import { deleteHabit, getHabit, listHabits, saveHabit, setHabitPaused } from './habitRepository';
+import type { LocalStore } from './LocalStore';
+import { getRecord } from './recordRepository';
+
+const values: HabitFormValues = {
+  name: 'Walk',
+  days: [1],
+  reminderTime: '08:00',
+  followUpTime: null,
+};
+
+let store: LocalStore;
+
+beforeEach(() => {
+  store = createTestStore();
+});
+
+describe('saveHabit', () => {
+  it('creates a valid sync record', () => {
+    const id = randomUUID();
+
+    saveHabit(store, id, values);
+
+    expect(syncRecordSchema.parse(getRecord(store, 'habit', id)).data).toMatchObject(values);
+  });
+
+  it('refuses a 21st active habit', () => {
+    times(20, () => insertHabit(store));
+
+    expect(saveHabit(store, randomUUID(), values)).toBe('limitReached');
+    expect(listHabits(store)).toHaveLength(20);
+  });
+
+  it('excludes paused habits from the limit', () => {
+    times(19, () => insertHabit(store));
+    setHabitPaused(store, insertHabit(store), true);
+
+    expect(saveHabit(store, randomUUID(), values)).toBe('saved');
+  });
+
+  it('updates a habit when sync has exceeded the limit', () => {
+    times(21, () => insertHabit(store));
+    const id = insertHabit(store);
+
+    saveHabit(store, id, values);
+
+    expect(getHabit(store, id)).toMatchObject(values);
+  });
+
+  it('recreates a habit that was deleted during the edit', () => {
+    const id = insertHabit(store);
+    deleteHabit(store, id);
+
+    saveHabit(store, id, values);
+
+    expect(getHabit(store, id)).toMatchObject(values);
+  });
+});
+
+describe('setHabitPaused', () => {
+  it('refuses to resume a 21st habit', () => {
+    const id = insertHabit(store);
+    setHabitPaused(store, id, true);
+    times(20, () => insertHabit(store));
+
+    expect(setHabitPaused(store, id, false)).toBe('limitReached');
+    expect(getHabit(store, id)?.archived).toBe(true);
+  });
+
+  it('returns notFound for an unknown id', () => {
+    expect(setHabitPaused(store, randomUUID(), true)).toBe('notFound');
+  });
+});
+
+describe('deleteHabit', () => {
+  it('keeps the done check-ins', () => {
+    const habitId = insertHabit(store);
+    insertCheckIn(store, habitId, '2027-01-08');
+
+    deleteHabit(store, habitId);
+
+    expect(isCheckInDone(store, { habitId, date: '2027-01-08' })).toBe(true);
+  });
+});
