@@ -10,6 +10,7 @@ export type TimeOfDay = string;
 export const calendarDateSchema = z.iso.date();
 export const timeOfDaySchema = z.iso.time({ precision: -1 });
 
+export const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
 const EPOCH_WEEKDAY = 4;
 

@@ -1,8 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../theme';
+import { ModalsSuspendedContext } from './ModalsSuspendedContext';
 
 interface ModalLayerProps {
   isVisible: boolean;
@@ -19,13 +20,14 @@ export function ModalLayer({
   children,
 }: ModalLayerProps): ReactElement {
   const styles = useStyles();
+  const isSuspended = useContext(ModalsSuspendedContext);
   const animationType = useReducedMotion() ? 'none' : 'fade';
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={isVisible}
+      visible={isVisible && !isSuspended}
       animationType={animationType}
       onRequestClose={onClose}
     >

@@ -1,8 +1,6 @@
-import { type CalendarDate, toCalendarDate } from '@portico/core';
+import { type CalendarDate, MS_PER_MINUTE, toCalendarDate } from '@portico/core';
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
-
-const MS_PER_MINUTE = 60_000;
 
 function getToday(): CalendarDate {
   return toCalendarDate(Date.now());
