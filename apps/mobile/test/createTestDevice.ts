@@ -5,6 +5,7 @@ import type { Language } from '@portico/core';
 import type { DevStorage } from '../dev/devStorage';
 import { FakeBilling } from '../dev/FakeBilling';
 import { FakePushGateway } from '../dev/FakePushGateway';
+import { InMemoryNotificationScheduler } from '../dev/preview/InMemoryNotificationScheduler';
 import { setDeviceValue } from '../src/db/deviceValueRepository';
 import type { LocalStore } from '../src/db/LocalStore';
 import { IS_ONBOARDED } from '../src/db/settingsRepository';
@@ -15,9 +16,7 @@ import { FakeDeviceSecurity } from './fakes/FakeDeviceSecurity';
 import { FakeDownloadStorage } from './fakes/FakeDownloadStorage';
 import { FakeFileTransfer } from './fakes/FakeFileTransfer';
 import { FakeNetwork } from './fakes/FakeNetwork';
-import { FakeNotificationScheduler } from './fakes/FakeNotificationScheduler';
 import { FakeSharing } from './fakes/FakeSharing';
-import { FakeSystemSettings } from './fakes/FakeSystemSettings';
 import { FakeTimePicker } from './fakes/FakeTimePicker';
 import { FakeTokenStorage } from './fakes/FakeTokenStorage';
 
@@ -31,9 +30,8 @@ export interface TestDevice extends AppDependencies {
   downloadStorage: FakeDownloadStorage;
   fileTransfer: FakeFileTransfer;
   network: FakeNetwork;
-  notificationScheduler: FakeNotificationScheduler;
+  notificationScheduler: InMemoryNotificationScheduler;
   sharing: FakeSharing;
-  systemSettings: FakeSystemSettings;
   tokenStorage: FakeTokenStorage;
 }
 
@@ -72,10 +70,14 @@ export function createTestDevice({
     fileTransfer: new FakeFileTransfer(),
     haptics: { playSuccess: jest.fn(), playSelection: jest.fn() },
     network: new FakeNetwork(),
-    notificationScheduler: new FakeNotificationScheduler(),
+    notificationScheduler: new InMemoryNotificationScheduler('granted'),
     pushGateway: new FakePushGateway(),
     sharing: new FakeSharing(),
-    systemSettings: new FakeSystemSettings(),
+    systemSettings: {
+      hasExactAlarmSettings: false,
+      openAppSettings: jest.fn(),
+      openExactAlarmSettings: jest.fn(),
+    },
     TimePicker: FakeTimePicker,
     tokenStorage: new FakeTokenStorage(),
   };

@@ -8,8 +8,8 @@ import { readPreviewLocale } from './deviceLocale';
 import { createPreviewDeviceSecurity } from './deviceSecurity';
 import { createPreviewDownloadStorage } from './downloadStorage';
 import { createPreviewFileTransfer } from './fileTransfer';
+import { InMemoryNotificationScheduler } from './InMemoryNotificationScheduler';
 import { createPreviewNetwork } from './network';
-import { createPreviewNotificationScheduler } from './notificationScheduler';
 import { PreviewTimePicker } from './PreviewTimePicker';
 import { createPreviewSharing } from './sharing';
 import { createPreviewSystemSettings } from './systemSettings';
@@ -31,7 +31,7 @@ export async function createPreviewDependencies(
     fileTransfer: createPreviewFileTransfer(),
     haptics: { playSuccess: noop, playSelection: noop },
     network: createPreviewNetwork(),
-    notificationScheduler: createPreviewNotificationScheduler(),
+    notificationScheduler: new InMemoryNotificationScheduler('requestable'),
     sharing: createPreviewSharing(),
     systemSettings: createPreviewSystemSettings(),
     TimePicker: PreviewTimePicker,
