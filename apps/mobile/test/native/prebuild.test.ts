@@ -1,0 +1,115 @@
+import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { MOBILE_DIRECTORY, runExpo } from './runExpo';
+
+const INFO_PLIST = 'ios/Portico/Info.plist';
+const ANDROID_MANIFEST = 'android/app/src/main/AndroidManifest.xml';
+const ANDROID_RESOURCES = 'android/app/src/main/res';
+
+const projectDirectory = mkdtempSync(path.join(tmpdir(), 'portico-prebuild-'));
+
+beforeAll(async () => {
+  for (const name of ['app.json', 'package.json', 'assets', 'locales', 'plugins']) {
+    cpSync(path.join(MOBILE_DIRECTORY, name), path.join(projectDirectory, name), {
+      recursive: true,
+    });
+  }
+  symlinkSync(
+    path.join(MOBILE_DIRECTORY, '../../node_modules'),
+    path.join(projectDirectory, 'node_modules'),
+    'junction',
+  );
+  await runExpo(['prebuild', projectDirectory, '--no-install']);
+});
+afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+function readProjectFile(relativePath: string): string {
+  return readFileSync(path.join(projectDirectory, relativePath), 'utf8');
+}
+
+describe('prebuild output', () => {
+  it.each([
+    [
+      'the iOS bundle identifier',
+      'ios/Portico.xcodeproj/project.pbxproj',
+      /PRODUCT_BUNDLE_IDENTIFIER = "?app\.portico\.mobile/,
+    ],
+    [
+      'the audio background mode',
+      INFO_PLIST,
+      /UIBackgroundModes<\/key>\s*<array>\s*<string>audio<\/string>\s*<\/array>/,
+    ],
+    [
+      'the Face ID usage description',
+      INFO_PLIST,
+      /NSFaceIDUsageDescription<\/key>\s*<string>Portico uses/,
+    ],
+    [
+      'the Spanish Face ID usage description',
+      'ios/Portico/Supporting/es.lproj/InfoPlist.strings',
+      /tu diario/,
+    ],
+    [
+      'the Portuguese Face ID usage description',
+      'ios/Portico/Supporting/pt.lproj/InfoPlist.strings',
+      /seu diário/,
+    ],
+    [
+      'the Android application id',
+      'android/app/build.gradle',
+      /applicationId 'app\.portico\.mobile'/,
+    ],
+    [
+      'the media playback service',
+      ANDROID_MANIFEST,
+      /ExpoVideoPlaybackService"[^>]*foregroundServiceType="mediaPlayback"/,
+    ],
+    [
+      'the references to the backup rules',
+      ANDROID_MANIFEST,
+      /fullBackupContent="@xml\/backup_rules" android:dataExtractionRules="@xml\/data_extraction_rules"/,
+    ],
+    [
+      'the database in the legacy backup rules',
+      `${ANDROID_RESOURCES}/xml/backup_rules.xml`,
+      /<include domain="file" path="SQLite\/"/,
+    ],
+    [
+      'the database in the device transfer rules',
+      `${ANDROID_RESOURCES}/xml/data_extraction_rules.xml`,
+      /<device-transfer><include domain="file" path="SQLite\/"/,
+    ],
+    ['the Android locales', `${ANDROID_RESOURCES}/xml/locales_config.xml`, /"en".*"es".*"pt"/s],
+  ])('declares %s', (_description, relativePath, expectedPattern) => {
+    expect(readProjectFile(relativePath)).toMatch(expectedPattern);
+  });
+
+  it.each([
+    'ios/Portico/Images.xcassets/AppIcon.appiconset/App-Icon-1024x1024@1x.png',
+    `${ANDROID_RESOURCES}/mipmap-xxxhdpi/ic_launcher_foreground.webp`,
+    `${ANDROID_RESOURCES}/drawable-xxxhdpi/notification_icon.png`,
+    `${ANDROID_RESOURCES}/drawable-night-xxxhdpi/splashscreen_logo.png`,
+  ])('contains the image %s', (relativePath) => {
+    expect(existsSync(path.join(projectDirectory, relativePath))).toBe(true);
+  });
+
+  it('requests only the required Android permissions', () => {
+    const matches = readProjectFile(ANDROID_MANIFEST).matchAll(
+      /<uses-permission android:name="android\.permission\.(\w+)"(?![^>]*"remove")/g,
+    );
+
+    expect([...matches].map((match) => match[1]).sort()).toEqual([
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_MEDIA_PLAYBACK',
+      'INTERNET',
+      'SCHEDULE_EXACT_ALARM',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+    ]);
+  });
+});
