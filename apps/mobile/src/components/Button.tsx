@@ -78,6 +78,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   text: { paddingHorizontal: spacing.sm },
   danger: { backgroundColor: colors.dangerFill },
   dangerText: { paddingHorizontal: spacing.sm },
-  inverse: { backgroundColor: colors.onAccent },
-  inverseOutline: { borderWidth: 1.5, borderColor: colors.accentOutline },
+  inverse: { paddingHorizontal: spacing.xs, backgroundColor: colors.onAccent },
+  inverseOutline: {
+    paddingHorizontal: spacing.xs,
+    borderWidth: 1.5,
+    borderColor: colors.accentOutline,
+  },
 }));

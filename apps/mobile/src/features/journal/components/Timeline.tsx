@@ -1,18 +1,17 @@
 import { extractSearchSymbols, extractSearchWords } from '@portico/core';
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlashList } from '@shopify/flash-list';
+import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { FLOATING_BUTTON_CLEARANCE } from '../../../components/FloatingActionButton';
-import { TimelineHeading } from '../../../components/TimelineHeading';
 import type { JournalFilter } from '../../../db/journalRepository';
+import { useResultListProps } from '../../../hooks/useResultListProps';
 import { useToday } from '../../../hooks/useToday';
 import { spacing } from '../../../theme';
 import { useSyncRefreshControl } from '../../sync/hooks/useSyncRefreshControl';
 import { useJournalEntriesQuery } from '../hooks/useJournalEntriesQuery';
 import { buildTimelineRows, type TimelineRow } from '../timelineRows';
-import { JournalEntryCard } from './JournalEntryCard';
+import { TimelineRowItem } from './TimelineRowItem';
 
 interface TimelineProps {
   filter: JournalFilter;
@@ -21,7 +20,7 @@ interface TimelineProps {
 }
 
 export function Timeline({ filter, header, emptyMessage }: TimelineProps): ReactElement {
-  const { query = '', type, maxDate } = filter;
+  const { query = '' } = filter;
   const today = useToday();
   const refreshControl = useSyncRefreshControl();
   const { entries, loadNextPage } = useJournalEntriesQuery(filter);
@@ -30,39 +29,20 @@ export function Timeline({ filter, header, emptyMessage }: TimelineProps): React
     () => [...extractSearchWords(query), ...extractSearchSymbols(query)],
     [query],
   );
-  const listRef = useRef<FlashListRef<TimelineRow>>(null);
-  useScrollToTop(listRef);
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [query, type, maxDate]);
-
-  function renderRow({ item: row }: { item: TimelineRow }): ReactElement {
-    return row.kind === 'date' ? (
-      <TimelineHeading date={row.date} today={today} />
-    ) : (
-      <View style={styles.entry}>
-        <JournalEntryCard entry={row.entry} terms={terms} />
-      </View>
-    );
-  }
-
+  const listProps = useResultListProps<TimelineRow>(JSON.stringify(filter));
   return (
     <FlashList
-      ref={listRef}
+      {...listProps}
       testID="journal-timeline"
       data={rows}
-      renderItem={renderRow}
+      renderItem={({ item: row }) => <TimelineRowItem row={row} today={today} terms={terms} />}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyMessage}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1.5}
-      // Anchoring would leave a newly saved entry above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
       refreshControl={refreshControl}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />
   );
@@ -70,5 +50,4 @@ export function Timeline({ filter, header, emptyMessage }: TimelineProps): React
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: FLOATING_BUTTON_CLEARANCE },
-  entry: { paddingBottom: spacing.md },
 });

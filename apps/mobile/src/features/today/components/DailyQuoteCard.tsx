@@ -1,9 +1,6 @@
 import type { Quote } from '@portico/content';
-import Bookmark from 'lucide-react-native/icons/bookmark';
-import BookmarkCheck from 'lucide-react-native/icons/bookmark-check';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import PenLine from 'lucide-react-native/icons/pen-line';
-import QuoteMark from 'lucide-react-native/icons/quote';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,25 +9,23 @@ import { Button } from '../../../components/Button';
 import { EqualColumns } from '../../../components/EqualColumns';
 import { GradientCard } from '../../../components/GradientCard';
 import { Icon } from '../../../components/Icon';
+import { QuotationMark } from '../../../components/QuotationMark';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatSectionReference } from '../../../i18n/formatSectionReference';
 import { useStackNavigation } from '../../../navigation/routes';
 import { createThemedStyles, radius, spacing } from '../../../theme';
-import { useSavedQuote } from '../../explore/hooks/useSavedQuote';
+import { SaveQuoteButton } from '../../explore/components/SaveQuoteButton';
 
 export function DailyQuoteCard({ quote }: { quote: Quote }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const navigation = useStackNavigation();
-  const { isSaved, toggleSaved } = useSavedQuote(quote.id);
   const reference = formatSectionReference(t, quote.sectionRef);
   return (
     <GradientCard gradient="quote" hasCornerCircles style={styles.card}>
       <View style={styles.row}>
-        <View style={styles.quotationMark}>
-          <Icon icon={QuoteMark} size={28} color="accentOutline" isFilled />
-        </View>
+        <QuotationMark />
         <Text variant="overline" color="onAccentSecondary" role="heading" style={styles.rowLabel}>
           {t('today.dailyQuote')}
         </Text>
@@ -56,13 +51,7 @@ export function DailyQuoteCard({ quote }: { quote: Quote }): ReactElement {
         {quote.context}
       </Text>
       <EqualColumns>
-        <Button
-          variant="inverseOutline"
-          icon={isSaved ? BookmarkCheck : Bookmark}
-          label={t(isSaved ? 'today.saved' : 'common.save')}
-          onPress={toggleSaved}
-          style={styles.action}
-        />
+        <SaveQuoteButton quoteId={quote.id} />
         <Button
           variant="inverse"
           icon={PenLine}
@@ -70,7 +59,6 @@ export function DailyQuoteCard({ quote }: { quote: Quote }): ReactElement {
           onPress={() =>
             navigation.navigate('JournalEditor', { type: 'morning', quoteId: quote.id })
           }
-          style={styles.action}
         />
       </EqualColumns>
     </GradientCard>
@@ -81,12 +69,10 @@ const useStyles = createThemedStyles(({ colors }) => ({
   card: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   rowLabel: { flexShrink: 1 },
-  quotationMark: { transform: [{ rotate: '180deg' }] },
   quote: { gap: spacing.sm },
   context: {
     padding: spacing.md,
     borderRadius: radius.button,
     backgroundColor: colors.accentPanel,
   },
-  action: { paddingHorizontal: spacing.xs },
 }));
