@@ -1,6 +1,5 @@
 import { MAX_PUSH_BYTE_COUNT } from '@portico/core';
-import { type Context, Hono, type Next } from 'hono';
-import { secureHeaders } from 'hono/secure-headers';
+import { Hono } from 'hono';
 
 import { createDeleteAccountRoute } from './account/deleteAccount';
 import { createGuestMergeRoute } from './auth/guestMerge';
@@ -14,24 +13,14 @@ import { createHealthRoute } from './health';
 import { ApiError, createErrorHandler, sendError } from './http/apiError';
 import { logRequests } from './http/logRequests';
 import { limitBodySize } from './http/requestBody';
+import { addSecurityHeaders, disableCaching } from './http/responseHeaders';
 import { createPullRoute } from './sync/pull';
 import { createPushRoute } from './sync/push';
-
-/** Keeps tokens and journal text out of HTTP caches. A public route overrides the header. */
-function disableCaching(context: Context, next: Next): Promise<void> {
-  context.header('Cache-Control', 'no-store');
-  return next();
-}
 
 export function createApp(dependencies: Dependencies): Hono {
   return new Hono()
     .use(logRequests(dependencies.logger))
-    .use(
-      secureHeaders({
-        contentSecurityPolicy: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
-        xFrameOptions: 'DENY',
-      }),
-    )
+    .use(addSecurityHeaders)
     .use(disableCaching)
     .use(limitBodySize(MAX_PUSH_BYTE_COUNT))
     .route('/', createRequestCodeRoute(dependencies))

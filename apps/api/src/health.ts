@@ -1,12 +1,12 @@
 import { Hono } from 'hono';
 
-import { databaseIdentity } from './db/schema';
+import { findDatabaseId } from './db/database';
 import type { Dependencies } from './dependencies';
 
 export function createHealthRoute({ database }: Dependencies): Hono {
   return new Hono().get('/healthz', (context) => {
     // Throws if the database is unreadable.
-    database.select().from(databaseIdentity).get();
+    findDatabaseId(database);
     return context.json({ status: 'ok' });
   });
 }

@@ -4,8 +4,7 @@ import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { drizzle } from 'drizzle-orm/better-sqlite3';
 
-import { openDatabase, replaceDatabaseId } from '../db/database';
-import { databaseIdentity } from '../db/schema';
+import { findDatabaseId, openDatabase, replaceDatabaseId } from '../db/database';
 import { backUpDatabase } from './backUpDatabase';
 
 function listDatabaseFiles(databasePath: string): string[] {
@@ -17,7 +16,7 @@ function assertValidBackup(backupPath: string): void {
   try {
     connection = new Sqlite(backupPath, { readonly: true });
     // Throws for a SQLite file of another application.
-    drizzle(connection).select().from(databaseIdentity).get();
+    findDatabaseId(drizzle(connection));
     const integrity = String(connection.pragma('integrity_check', { simple: true }));
     if (integrity !== 'ok') {
       throw new Error(integrity);

@@ -15,6 +15,8 @@ export function openDatabase(databasePath: string): Database {
   try {
     mkdirSync(path.dirname(databasePath), { recursive: true, mode: 0o700 });
     const connection = new Sqlite(databasePath);
+    // Only two typical entries fit in a default 4 KB page, which wastes space and write calls.
+    connection.pragma('page_size = 16384');
     connection.pragma('journal_mode = WAL');
     // Clients clear their queue on acknowledgement, so a commit must survive a power loss.
     connection.pragma('synchronous = FULL');
@@ -29,8 +31,12 @@ export function openDatabase(databasePath: string): Database {
   }
 }
 
+export function findDatabaseId(database: Database): string | undefined {
+  return database.select().from(databaseIdentity).get()?.id;
+}
+
 export function getOrCreateDatabaseId(database: Database): string {
-  return database.select().from(databaseIdentity).get()?.id ?? replaceDatabaseId(database);
+  return findDatabaseId(database) ?? replaceDatabaseId(database);
 }
 
 export function replaceDatabaseId(database: Database): string {

@@ -23,10 +23,13 @@ export async function startHttpServer(
   { HOST, PORT }: Config,
 ): Promise<HttpServer> {
   const listener = getRequestListener(handleRequest);
-  const server = createServer(
-    { keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS },
-    (request, response) => void listener(request, response),
-  );
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, (request, response) => {
+    // A busy keep-alive connection would otherwise deliver new requests until it is destroyed.
+    if (!server.listening) {
+      response.setHeader('Connection', 'close');
+    }
+    void listener(request, response);
+  });
   await once(server.listen(PORT, HOST), 'listening');
   const { port } = server.address() as AddressInfo;
 

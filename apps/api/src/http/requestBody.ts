@@ -1,15 +1,22 @@
-import type { Context, MiddlewareHandler } from 'hono';
+import type { Context, Env, MiddlewareHandler } from 'hono';
 import { bodyLimit } from 'hono/body-limit';
 import type * as z from 'zod';
 
-import { ApiError, sendError } from './apiError';
+import { ApiError } from './apiError';
 
-export function limitBodySize(maxByteCount: number): MiddlewareHandler {
-  const message = `The request body exceeds ${maxByteCount} bytes`;
-  return bodyLimit({
-    maxSize: maxByteCount,
-    onError: (context) => sendError(context, new ApiError('payload_too_large', message)),
-  });
+export function limitBodySize(maxByteCount: number): MiddlewareHandler<Env, string> {
+  function rejectBody(): never {
+    throw new ApiError('payload_too_large', `The request body exceeds ${maxByteCount} bytes`);
+  }
+  const limitChunkedBody = bodyLimit({ maxSize: maxByteCount, onError: rejectBody });
+
+  // bodyLimit converts each request to a web stream, which is slow and needed only without a length.
+  return (context, next) => {
+    if (Number(context.req.header('Content-Length')) > maxByteCount) {
+      rejectBody();
+    }
+    return context.req.header('Transfer-Encoding') ? limitChunkedBody(context, next) : next();
+  };
 }
 
 export async function parseJsonBody<Body>(

@@ -1,5 +1,5 @@
 import { createReadStream, statSync } from 'node:fs';
-import { Readable } from 'node:stream';
+import { ReadableStream } from 'node:stream/web';
 
 import type { Context } from 'hono';
 import parseRange, { type Range } from 'range-parser';
@@ -26,7 +26,10 @@ function readFileMetadata(filePath: string): FileMetadata {
   return { size, etag: `"${size}-${mtime.getTime()}"`, lastModified: mtime.toUTCString() };
 }
 
-function isClientCacheFresh({ req: request }: Context, { etag, lastModified }: FileMetadata): boolean {
+function isClientCacheFresh(
+  { req: request }: Context,
+  { etag, lastModified }: FileMetadata,
+): boolean {
   const cachedEtags = request.header('If-None-Match');
   return cachedEtags
     ? cachedEtags.includes(etag)
@@ -57,6 +60,11 @@ function selectRange({ req: request }: Context, file: FileMetadata): Range | und
   return ranges === MALFORMED_RANGE || ranges.length > 1 ? undefined : ranges[0];
 }
 
+/** Opens the file on the first read, so a body that is discarded, as for HEAD, leaks nothing. */
+async function* readChunks(filePath: string, range?: Range): AsyncGenerator<Buffer> {
+  yield* createReadStream(filePath, range);
+}
+
 /** Streams a public file, with support for `Range` and conditional requests. */
 export function sendFile(context: Context, filePath: string, contentType: string): Response {
   const file = readFileMetadata(filePath);
@@ -70,7 +78,6 @@ export function sendFile(context: Context, filePath: string, contentType: string
   }
 
   const range = selectRange(context, file);
-  const status = range ? 206 : 200;
   const headers = {
     ...cacheHeaders,
     'Accept-Ranges': 'bytes',
@@ -78,13 +85,6 @@ export function sendFile(context: Context, filePath: string, contentType: string
     'Content-Length': String(range ? range.end - range.start + 1 : file.size),
     ...(range && { 'Content-Range': `bytes ${range.start}-${range.end}/${file.size}` }),
   };
-  // Hono discards the body of a HEAD response without closing its file.
-  if (context.req.method === 'HEAD') {
-    return context.body(null, status, headers);
-  }
-  const stream = Readable.toWeb(createReadStream(filePath, range), {
-    // The default strategy counts chunks against a limit meant for bytes, and buffers the whole file.
-    strategy: { highWaterMark: 1 },
-  });
-  return context.body(stream as ReadableStream, status, headers);
+  const body = ReadableStream.from(readChunks(filePath, range));
+  return context.body(body as globalThis.ReadableStream, range ? 206 : 200, headers);
 }

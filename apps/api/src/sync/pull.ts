@@ -17,7 +17,11 @@ export function createPullRoute(dependencies: Dependencies): Hono {
     const cursorJson = JSON.stringify(formatCursor(scope, endSequence));
     const hasMore = endSequence < lastSequence;
     // The stored JSON was validated by the push, so it is sent without being parsed again.
-    const body = `{"records":${recordsJson},"cursor":${cursorJson},"hasMore":${hasMore}}`;
+    const body = Buffer.concat([
+      Buffer.from('{"records":['),
+      recordsJson,
+      Buffer.from(`],"cursor":${cursorJson},"hasMore":${hasMore}}`),
+    ]);
     return context.body(body, 200, { 'Content-Type': 'application/json' });
   });
 }

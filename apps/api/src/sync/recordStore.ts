@@ -4,14 +4,14 @@ import {
   type StoredRecord,
   type SyncRecord,
 } from '@portico/core';
-import { and, eq, gt, max, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
 import { records } from '../db/schema';
 
 interface RecordPage {
-  /** A JSON array of the records. */
-  recordsJson: string;
+  /** The comma-separated JSON of the records, in UTF-8. */
+  recordsJson: Buffer;
   /** The sequence of the last record, or the requested sequence if the page is empty. */
   endSequence: number;
 }
@@ -78,12 +78,12 @@ export function createRecordStore(database: Database): RecordStore {
     .limit(MAX_PULL_RECORD_COUNT)
     .prepare();
 
+  // As one blob, a page goes from SQLite to the socket without being decoded and encoded again.
+  // The order within a page is unspecified: a client commits each page as a whole.
   const pageQuery = database
-    .select({ json: records.json })
+    .select({ json: sql<Buffer | null>`cast(group_concat(${records.json}) as blob)` })
     .from(records)
-    .where(isAfterCursor)
-    .orderBy(records.sequence)
-    .limit(sql.placeholder('recordCount'))
+    .where(and(isAfterCursor, lte(records.sequence, sql.placeholder('endSequence'))))
     .prepare();
 
   return {
@@ -108,18 +108,17 @@ export function createRecordStore(database: Database): RecordStore {
 
     readPage(userId, afterSequence) {
       let endSequence = afterSequence;
-      let recordCount = 0;
       let pageByteCount = 0;
+      // The schemas keep one record far below the byte limit, so a page always advances.
       for (const { sequence, byteCount } of sizesQuery.all({ userId, afterSequence })) {
         pageByteCount += byteCount;
-        if (recordCount > 0 && pageByteCount > MAX_PULL_BYTE_COUNT) {
+        if (pageByteCount > MAX_PULL_BYTE_COUNT) {
           break;
         }
         endSequence = sequence;
-        recordCount += 1;
       }
-      const rows = pageQuery.all({ userId, afterSequence, recordCount });
-      return { recordsJson: `[${rows.map((row) => row.json).join(',')}]`, endSequence };
+      const page = pageQuery.get({ userId, afterSequence, endSequence });
+      return { recordsJson: page?.json ?? Buffer.alloc(0), endSequence };
     },
   };
 }
