@@ -37,6 +37,9 @@ export async function refreshSession(
   );
 }
 
-export async function revokeSession(httpClient: AxiosInstance, refreshToken: string): Promise<void> {
+export async function revokeSession(
+  httpClient: AxiosInstance,
+  refreshToken: string,
+): Promise<void> {
   await sendRequest(httpClient, { method: 'post', url: '/auth/logout', data: { refreshToken } });
 }

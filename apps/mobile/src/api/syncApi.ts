@@ -8,8 +8,8 @@ import {
 
 import type { ApiSession } from './ApiSession';
 
-// Transfers a full batch or page at 70 kbit/s.
-const TRANSFER_TIMEOUT_MS = 120_000;
+// Transfers a full batch or page at 140 kbit/s.
+const TRANSFER_TIMEOUT_MS = 60_000;
 
 export type PushPath = '/sync' | '/auth/guest-merge';
 

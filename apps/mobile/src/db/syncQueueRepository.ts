@@ -28,7 +28,11 @@ const hasStatus = eq(syncStatus, sql.placeholder('status'));
 const isPending = eq(syncStatus, 'pending');
 
 const getStatements = cacheStatements((database) => ({
-  countVersions: database.select({ count: count() }).from(recordVersions).where(hasStatus).prepare(),
+  countVersions: database
+    .select({ count: count() })
+    .from(recordVersions)
+    .where(hasStatus)
+    .prepare(),
   selectPendingVersions: database
     .select({ rowId, version: versionColumns })
     .from(recordVersions)

@@ -22,7 +22,11 @@ export const dropResponse: RequestHandler = async (config, forwardRequest) => {
 };
 
 /** Resolves or rejects according to `validateStatus`, as the adapters of axios do. */
-export function settleRequest(config: InternalAxiosRequestConfig, status: number, data: string): Promise<AxiosResponse> {
+export function settleRequest(
+  config: InternalAxiosRequestConfig,
+  status: number,
+  data: string,
+): Promise<AxiosResponse> {
   const response = { status, statusText: '', headers: {}, data, config };
   return config.validateStatus?.(status)
     ? Promise.resolve(response)

@@ -1,5 +1,9 @@
 import { MS_PER_DAY, type SessionResponse } from '@portico/core';
-import axios, { type AxiosInstance, type AxiosResponse, type InternalAxiosRequestConfig } from 'axios';
+import axios, {
+  type AxiosInstance,
+  type AxiosResponse,
+  type InternalAxiosRequestConfig,
+} from 'axios';
 import { eq } from 'drizzle-orm';
 
 import { getOrCreateUserId } from '../../../api/src/account/users';

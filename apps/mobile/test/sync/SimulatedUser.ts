@@ -58,7 +58,11 @@ export class SimulatedUser {
 
 function openDraft(store: LocalStore, id: string): JournalDraft {
   const entry = getRecordData(store, 'journalEntry', id);
-  return { id, baseText: entry, values: { ...(entry ?? buildJournalEntry({ body: '' })), title: '' } };
+  return {
+    id,
+    baseText: entry,
+    values: { ...(entry ?? buildJournalEntry({ body: '' })), title: '' },
+  };
 }
 
 function toggleSavedQuote(store: LocalStore): void {

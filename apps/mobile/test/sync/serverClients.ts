@@ -19,10 +19,9 @@ export async function verifyEmail(
   { accountService }: SyncClient,
   email = EMAIL,
 ): Promise<VerifiedSignIn> {
-  await accountService.requestCode({ email, language: 'en' });
-  const signIn = await accountService.verifyCode({ email, code: server.readLastCode(email) });
   server.advanceClock(SIGN_IN_CODE_RESEND_INTERVAL_MS);
-  return signIn;
+  await accountService.requestCode({ email, language: 'en' });
+  return accountService.verifyCode({ email, code: server.readLastCode(email) });
 }
 
 export async function signInClient(

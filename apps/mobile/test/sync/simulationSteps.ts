@@ -58,7 +58,11 @@ const deviceAction = fc.oneof(
 
 const restoreAction = fc.record({ kind: fc.constantFrom('backUpServer', 'restoreServer') });
 
-export function buildStepsArbitrary({ hasRestores }: { hasRestores: boolean }): fc.Arbitrary<Step[]> {
+export function buildStepsArbitrary({
+  hasRestores,
+}: {
+  hasRestores: boolean;
+}): fc.Arbitrary<Step[]> {
   const step = fc.record<Step>({
     deviceIndex: fc.nat(DEVICE_COUNT - 1),
     // An elapsed time of 0 gives two devices the same `updatedAt`.

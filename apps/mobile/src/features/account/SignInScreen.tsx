@@ -40,7 +40,6 @@ export function SignInScreen({ navigation }: RouteProps<'SignIn'>): ReactElement
 
   return (
     <SignInLayout
-      title={t('account.signIn.title')}
       illustration={<PorticoMark size={64} />}
       heading={t('account.signIn.heading')}
       message={t('account.signIn.message')}

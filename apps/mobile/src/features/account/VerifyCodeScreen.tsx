@@ -45,7 +45,6 @@ export function VerifyCodeScreen({ route }: RouteProps<'VerifyCode'>): ReactElem
   return (
     <>
       <SignInLayout
-        title={t('account.code.title')}
         illustration={<IconBadge icon={MailCheck} />}
         heading={t('account.code.heading')}
         message={t('account.code.message', { email, minuteCount: CODE_LIFETIME_MINUTES })}

@@ -3,7 +3,14 @@ import { describe, expect, it } from 'vitest';
 import { insertJournalEntry } from '../../../test/builders/journalEntry';
 import { syncClients } from '../../../test/sync/createSyncClient';
 import { runBeforeResponse } from '../../../test/sync/RequestInterceptor';
-import { createGuestClient, EMAIL, listAccountBodies, OTHER_EMAIL, signInClient, verifyEmail } from '../../../test/sync/serverClients';
+import {
+  createGuestClient,
+  EMAIL,
+  listAccountBodies,
+  OTHER_EMAIL,
+  signInClient,
+  verifyEmail,
+} from '../../../test/sync/serverClients';
 import { setUpClient, setUpClientPair, setUpSharedEntry } from '../../../test/sync/setUpClients';
 import { listEntries, listEntryBodies } from '../../../test/sync/storeContents';
 import type { LocalStore } from '../../db/LocalStore';

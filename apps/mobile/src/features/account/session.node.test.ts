@@ -2,8 +2,19 @@ import { describe, expect, it } from 'vitest';
 
 import { insertJournalEntry } from '../../../test/builders/journalEntry';
 import type { SyncClient } from '../../../test/sync/createSyncClient';
-import { dropRequest, dropResponse, respondWithStatus, runBeforeResponse } from '../../../test/sync/RequestInterceptor';
-import { createGuestClient, expireAccessTokens, listAccountBodies, OTHER_EMAIL, signInClient } from '../../../test/sync/serverClients';
+import {
+  dropRequest,
+  dropResponse,
+  respondWithStatus,
+  runBeforeResponse,
+} from '../../../test/sync/RequestInterceptor';
+import {
+  createGuestClient,
+  expireAccessTokens,
+  listAccountBodies,
+  OTHER_EMAIL,
+  signInClient,
+} from '../../../test/sync/serverClients';
 import { captureWarnings, setUpClient, setUpClientPair } from '../../../test/sync/setUpClients';
 import { listEntryBodies } from '../../../test/sync/storeContents';
 import { SessionEndedError } from '../../api/ApiSession';
@@ -119,7 +130,10 @@ describe('signOut', () => {
     const { first, second } = await setUpClientPair();
     insertJournalEntry(first.store);
     await first.engine.syncRecords();
-    second.interceptor.interceptNextRequest('GET /sync', runBeforeResponse(() => second.accountService.signOut()));
+    second.interceptor.interceptNextRequest(
+      'GET /sync',
+      runBeforeResponse(() => second.accountService.signOut()),
+    );
 
     await expect(second.engine.syncRecords()).rejects.toThrow(SessionEndedError);
 
@@ -129,7 +143,10 @@ describe('signOut', () => {
   it('discards a refresh response that is in flight', async () => {
     const { server, client } = await setUpClient();
     expireAccessTokens(server);
-    client.interceptor.interceptNextRequest('POST /auth/refresh', runBeforeResponse(() => client.accountService.signOut()));
+    client.interceptor.interceptNextRequest(
+      'POST /auth/refresh',
+      runBeforeResponse(() => client.accountService.signOut()),
+    );
 
     await expect(client.engine.syncRecords()).rejects.toThrow(SessionEndedError);
 

@@ -82,7 +82,6 @@ export class SyncEngine {
     let recordCount = 0;
     let batch = readPushBatch(store);
     while (batch) {
-      this.progressStore.setState({ phase: 'push', recordCount });
       const results = await sendPushBatch(session, path, { deviceId, records: batch.records });
       applyPushResults(store, batch.records, results);
       const invalidResults = results.filter(({ status }) => status === 'invalid');
@@ -90,6 +89,7 @@ export class SyncEngine {
         logWarning('Rejected records were removed from the sync queue', invalidResults);
       }
       recordCount += batch.records.length;
+      this.progressStore.setState({ phase: 'push', recordCount });
       batch = readPushBatch(store, batch.lastRowId);
     }
   }
@@ -98,10 +98,10 @@ export class SyncEngine {
     let recordCount = 0;
     let hasMore = true;
     while (hasMore) {
-      this.progressStore.setState({ phase: 'pull', recordCount });
       const page = await pullPage(session, getDeviceValue(this.store, SYNC_CURSOR));
       applyPulledPage(this.store, page);
       recordCount += page.records.length;
+      this.progressStore.setState({ phase: 'pull', recordCount });
       hasMore = page.hasMore;
     }
   }

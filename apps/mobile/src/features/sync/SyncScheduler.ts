@@ -36,7 +36,7 @@ export class SyncScheduler {
   /** An observer with these options sees the state of the sync, and never starts one. */
   readonly queryOptions: QueryObserverOptions<number>;
   private readonly observer: QueryObserver<number>;
-  private hasDeferredChanges = false;
+  private isQueueCheckDeferred = false;
 
   constructor(
     private readonly store: LocalStore,
@@ -72,7 +72,7 @@ export class SyncScheduler {
         }
       }),
       this.observer.subscribe(({ fetchStatus }) => {
-        if (fetchStatus === 'idle' && this.hasDeferredChanges) {
+        if (fetchStatus === 'idle' && this.isQueueCheckDeferred) {
           scheduleEditSync();
         }
       }),
@@ -96,12 +96,14 @@ export class SyncScheduler {
   restartSync(): void {
     void this.queryClient.cancelQueries({ queryKey: this.queryOptions.queryKey });
     void this.observer.refetch();
+    // A shared attempt can be past its push.
+    this.isQueueCheckDeferred = true;
   }
 
   /** Does nothing for pulled changes, and does not interrupt a running sync or its backoff. */
   private syncPendingChanges(): void {
-    this.hasDeferredChanges = this.observer.getCurrentResult().fetchStatus !== 'idle';
-    if (!this.hasDeferredChanges && countUnsyncedRecords(this.store).pendingCount > 0) {
+    this.isQueueCheckDeferred = this.observer.getCurrentResult().fetchStatus !== 'idle';
+    if (!this.isQueueCheckDeferred && countUnsyncedRecords(this.store).pendingCount > 0) {
       void this.observer.refetch();
     }
   }

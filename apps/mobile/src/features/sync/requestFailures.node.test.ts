@@ -105,17 +105,20 @@ describe('a permanent push failure', () => {
     expect(await listAccountBodies(server)).toEqual(['valid']);
   });
 
-  it.each([400, 403, 413])('dequeues the record and keeps its row after status %i', async (status) => {
-    captureWarnings();
-    const { client } = await setUpClient();
-    insertJournalEntry(client.store, { body: 'local' });
-    client.interceptor.interceptNextRequest('POST /sync', respondWithStatus(status));
+  it.each([400, 403, 413])(
+    'dequeues the record and keeps its row after status %i',
+    async (status) => {
+      captureWarnings();
+      const { client } = await setUpClient();
+      insertJournalEntry(client.store, { body: 'local' });
+      client.interceptor.interceptNextRequest('POST /sync', respondWithStatus(status));
 
-    await client.engine.syncRecords();
+      await client.engine.syncRecords();
 
-    expect(countUnsyncedRecords(client.store)).toEqual(ONE_REJECTED_RECORD);
-    expect(listEntryBodies(client.store)).toEqual(['local']);
-  });
+      expect(countUnsyncedRecords(client.store)).toEqual(ONE_REJECTED_RECORD);
+      expect(listEntryBodies(client.store)).toEqual(['local']);
+    },
+  );
 
   it('does not let a pull replace the rejected edit', async () => {
     captureWarnings();

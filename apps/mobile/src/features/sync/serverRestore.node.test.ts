@@ -4,7 +4,11 @@ import { setUpTestServer } from '../../../../api/test/setUpTestServer';
 import { insertJournalEntry } from '../../../test/builders/journalEntry';
 import { syncClients } from '../../../test/sync/createSyncClient';
 import { runBeforeResponse } from '../../../test/sync/RequestInterceptor';
-import { createGuestClient, listAccountBodies, signInClient } from '../../../test/sync/serverClients';
+import {
+  createGuestClient,
+  listAccountBodies,
+  signInClient,
+} from '../../../test/sync/serverClients';
 import { setUpClientPair, setUpSharedEntry } from '../../../test/sync/setUpClients';
 import { editEntry, listEntryBodies } from '../../../test/sync/storeContents';
 import { SessionEndedError } from '../../api/ApiSession';

@@ -6,7 +6,11 @@ import { setUpTestServer } from '../../../../api/test/setUpTestServer';
 import { runSimulation } from '../../../test/sync/runSimulation';
 import { SimulatedServer } from '../../../test/sync/SimulatedServer';
 import { buildStepsArbitrary } from '../../../test/sync/simulationSteps';
-import { listEntryBodies, listLiveRecords, NO_UNSYNCED_RECORDS } from '../../../test/sync/storeContents';
+import {
+  listEntryBodies,
+  listLiveRecords,
+  NO_UNSYNCED_RECORDS,
+} from '../../../test/sync/storeContents';
 import type { LocalStore } from '../../db/LocalStore';
 import { countUnsyncedRecords } from '../../db/syncQueueRepository';
 

@@ -78,11 +78,11 @@ describe('syncRecords', () => {
     await client.engine.syncRecords();
 
     expect(progressLog).toEqual([
-      { phase: 'push', recordCount: 0 },
       { phase: 'push', recordCount: 500 },
       { phase: 'push', recordCount: 1000 },
-      { phase: 'pull', recordCount: 0 },
+      { phase: 'push', recordCount: 1100 },
       { phase: 'pull', recordCount: 1000 },
+      { phase: 'pull', recordCount: 1100 },
       { phase: 'idle', recordCount: 0 },
     ]);
   });

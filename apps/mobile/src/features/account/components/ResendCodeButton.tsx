@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { FieldError } from '../../../components/FieldError';
+import { Text } from '../../../components/Text';
 import { showToast } from '../../../components/toastStore';
 import { describeAccountError } from '../describeAccountError';
 import { useRemainingSeconds } from '../hooks/useRemainingSeconds';
@@ -23,17 +24,19 @@ export function ResendCodeButton({ email, onResent }: ResendCodeButtonProps): Re
     onResent();
   }
 
+  if (secondCount > 0) {
+    return (
+      <Text variant="secondary" color="textSecondary" align="center">
+        {t('account.code.resendCountdown', { secondCount })}
+      </Text>
+    );
+  }
   return (
     <>
       <FieldError message={error ? describeAccountError(t, error) : undefined} />
       <Button
         variant="text"
-        label={
-          secondCount > 0
-            ? t('account.code.resendCountdown', { secondCount })
-            : t('account.code.resend')
-        }
-        isDisabled={secondCount > 0}
+        label={t('account.code.resend')}
         isLoading={isPending}
         onPress={() => requestCode(email, { onSuccess: handleSuccess })}
       />

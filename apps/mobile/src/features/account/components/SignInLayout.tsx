@@ -1,14 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../../components/Card';
 import { ScreenScrollView } from '../../../components/ScreenScrollView';
 import { StackScreen } from '../../../components/StackScreen';
 import { Text } from '../../../components/Text';
+import { useIsCompactLayout } from '../../../hooks/useIsCompactLayout';
 import { spacing } from '../../../theme';
 
 interface SignInLayoutProps {
-  title: string;
   illustration: ReactNode;
   heading: string;
   message: string;
@@ -18,21 +19,26 @@ interface SignInLayoutProps {
 }
 
 export function SignInLayout({
-  title,
   illustration,
   heading,
   message,
   footnote,
   children,
 }: SignInLayoutProps): ReactElement {
+  const { t } = useTranslation();
+  const isCompact = useIsCompactLayout();
   return (
-    <StackScreen title={title}>
+    <StackScreen title={t('account.signIn.title')}>
       <ScreenScrollView>
         <View style={styles.introduction}>
-          <View style={styles.illustration}>{illustration}</View>
-          <Text variant="sheetTitle" role="heading" align="center">
-            {heading}
-          </Text>
+          {!isCompact && (
+            <>
+              <View style={styles.illustration}>{illustration}</View>
+              <Text variant="sheetTitle" role="heading" align="center">
+                {heading}
+              </Text>
+            </>
+          )}
           <Text color="textSecondary" align="center">
             {message}
           </Text>

@@ -13,6 +13,14 @@ export function SignedInActions(): ReactElement {
   const { deleteAccount, isDeleting, errorMessage } = useAccountDeletion();
   return (
     <>
+      {errorMessage !== null && (
+        <Notice
+          tone="danger"
+          title={t('account.delete.failed')}
+          message={errorMessage}
+          action={{ label: t('common.retry'), onPress: deleteAccount }}
+        />
+      )}
       <ListGroup title={t('account.title')}>
         {!isDeleting && <SignOutRow />}
         <ConfirmedActionRow
@@ -26,14 +34,6 @@ export function SignedInActions(): ReactElement {
           onConfirm={deleteAccount}
         />
       </ListGroup>
-      {errorMessage !== null && (
-        <Notice
-          tone="danger"
-          title={t('account.delete.failed')}
-          message={errorMessage}
-          action={{ label: t('common.retry'), onPress: deleteAccount }}
-        />
-      )}
     </>
   );
 }
