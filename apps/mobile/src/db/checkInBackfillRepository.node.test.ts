@@ -12,6 +12,7 @@ import {
 } from '../../test/builders/habit';
 import { createTestStore } from '../../test/database';
 import { backfillMissedCheckIns } from './checkInBackfillRepository';
+import { getCitadel } from './citadelRepository';
 import type { LocalStore } from './LocalStore';
 import { deleteRecord, getRecord, saveRecord } from './recordRepository';
 import { recordVersions } from './schema/recordVersions';
@@ -82,6 +83,12 @@ describe('first backfill', () => {
     completeBackfill(store, TODAY);
 
     expect(store.database.select().from(recordVersions).all()).toEqual(initialVersions);
+  });
+
+  it('adds no citadel points', () => {
+    completeBackfill(store, TODAY);
+
+    expect(getCitadel(store).points).toBe(0);
   });
 
   it('notifies no subscriber', () => {

@@ -1,4 +1,3 @@
-import { MAX_ACTIVE_HABIT_COUNT } from '@portico/core';
 import PencilOff from 'lucide-react-native/icons/pencil-off';
 import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -33,12 +32,9 @@ export function HabitEditorScreen({ route }: RouteProps<'HabitEditor'>): ReactEl
       title={t(isNewHabit ? 'habits.newHabit' : 'habits.editor.editTitle')}
       actions={<Button isPill label={t('common.save')} onPress={editor.submitForm} />}
     >
-      {editor.isLimitReached && (
+      {editor.formError !== null && (
         <View style={styles.notice}>
-          <Notice
-            tone="danger"
-            title={t('habits.errors.limitReached', { maxHabitCount: MAX_ACTIVE_HABIT_COUNT })}
-          />
+          <Notice tone="danger" title={editor.formError} />
         </View>
       )}
       <ScreenScrollView keyboardDismissMode="on-drag">

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import times from 'lodash/times';
 
+import { InMemoryNotificationScheduler } from '../../../dev/preview/InMemoryNotificationScheduler';
 import { insertCheckIn, insertHabit } from '../../../test/builders/habit';
 import { flushUpdates } from '../../../test/clock';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
@@ -104,6 +105,30 @@ describe('saving a habit', () => {
     expect(
       screen.getByRole('button', { name: 'Evening review, Every day, 6-day streak' }),
     ).toBeOnTheScreen();
+  });
+});
+
+describe('notification permission', () => {
+  beforeEach(async () => {
+    device.notificationScheduler = new InMemoryNotificationScheduler('requestable');
+    await startNewHabit('Walk');
+  });
+
+  it.each(['Reminder', 'Follow-up'])(
+    'is requested after saving with %s on',
+    async (switchLabel) => {
+      await pressControl('switch', switchLabel);
+
+      await pressButton('Save');
+
+      await expect(device.notificationScheduler.getPermission()).resolves.toBe('granted');
+    },
+  );
+
+  it('is not requested after saving without a time', async () => {
+    await pressButton('Save');
+
+    await expect(device.notificationScheduler.getPermission()).resolves.toBe('requestable');
   });
 });
 

@@ -1,8 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { habitFormSchema, type HabitFormValues } from '@portico/core';
+import { habitFormSchema, type HabitFormValues, MAX_ACTIVE_HABIT_COUNT } from '@portico/core';
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { type HabitWriteResult, saveHabit } from '../../../db/habitRepository';
@@ -13,7 +14,8 @@ import { useRequestNotificationPermission } from '../../reminders/hooks/useReque
 interface HabitEditor {
   control: Control<HabitFormValues>;
   submitForm: () => void;
-  isLimitReached: boolean;
+  /** Why the last save was refused. A field's own error can be scrolled out of view. */
+  formError: string | null;
   /** True while a navigation away from unsaved changes waits for the user's answer. */
   isDiscardPending: boolean;
   confirmDiscard: () => void;
@@ -24,6 +26,7 @@ export function useHabitEditor(
   habitId: string,
   { name, days, reminderTime, followUpTime }: HabitFormValues,
 ): HabitEditor {
+  const { t } = useTranslation();
   const navigation = useStackNavigation();
   const requestNotificationPermission = useRequestNotificationPermission();
   const [saveResult, setSaveResult] = useState<HabitWriteResult | null>(null);
@@ -60,6 +63,15 @@ export function useHabitEditor(
     void handleSubmit((values) => saveMutation.mutate(values))();
   }
 
+  function getFormError(): string | null {
+    if (Object.keys(formState.errors).length > 0) {
+      return t('habits.errors.invalidForm');
+    }
+    return saveResult === 'limitReached'
+      ? t('habits.errors.limitReached', { maxHabitCount: MAX_ACTIVE_HABIT_COUNT })
+      : null;
+  }
+
   function confirmDiscard(): void {
     setBlockedAction(null);
     if (blockedAction) {
@@ -70,7 +82,7 @@ export function useHabitEditor(
   return {
     control,
     submitForm,
-    isLimitReached: saveResult === 'limitReached',
+    formError: getFormError(),
     isDiscardPending: blockedAction !== null,
     confirmDiscard,
     cancelDiscard: () => setBlockedAction(null),
