@@ -71,7 +71,6 @@ export function VerifyCodeScreen({ route }: RouteProps<'VerifyCode'>): ReactElem
       </SignInLayout>
       {signIn?.conflict && !conflictMutation.isSuccess && (
         <OwnerConflictDialog
-          email={email}
           conflict={signIn.conflict}
           isResolving={conflictMutation.isPending}
           error={conflictMutation.error}

@@ -23,7 +23,12 @@ export function AccountCard(): ReactElement {
       <View style={styles.identity}>
         {!isCompact && <IconBadge icon={UserRound} size={48} />}
         <View style={styles.labels}>
-          <Text variant="cardTitle" role="heading">
+          <Text
+            variant="cardTitle"
+            role="heading"
+            numberOfLines={isCompact ? undefined : 1}
+            ellipsizeMode="middle"
+          >
             {account.email}
           </Text>
           <SyncStateLabel />

@@ -1,11 +1,9 @@
-import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { Dialog } from '../../../components/Dialog';
 import { FieldError } from '../../../components/FieldError';
-import { IconBadge } from '../../../components/IconBadge';
 import { Notice } from '../../../components/Notice';
 import type { OwnerConflict } from '../../../db/accountRepository';
 import { useUnsyncedCountsQuery } from '../../sync/hooks/useUnsyncedCountsQuery';
@@ -14,7 +12,6 @@ import { describeAccountError } from '../describeAccountError';
 import type { ConflictResolution } from '../hooks/useCodeVerification';
 
 interface OwnerConflictDialogProps {
-  email: string;
   conflict: OwnerConflict;
   isResolving: boolean;
   error: Error | null;
@@ -22,7 +19,6 @@ interface OwnerConflictDialogProps {
 }
 
 export function OwnerConflictDialog({
-  email,
   conflict: { kind, ownerEmail },
   isResolving,
   error,
@@ -42,9 +38,10 @@ export function OwnerConflictDialog({
   return (
     <Dialog
       isVisible
-      illustration={<IconBadge icon={UsersRound} size={56} />}
+      // An illustration would push the last actions out of view on a small phone.
+      illustration={null}
       title={t(`account.conflict.${kind}.title`)}
-      message={t(`account.conflict.${kind}.message`, { email, ownerEmail })}
+      message={t(`account.conflict.${kind}.message`, { ownerEmail })}
       onClose={handleCancel}
     >
       {kind === 'otherEmail' && unsyncedCount > 0 && (
