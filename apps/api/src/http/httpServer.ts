@@ -12,7 +12,7 @@ import type { Config } from '../config';
 const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 const SHUTDOWN_TIMEOUT_MS = 5000;
 
-export interface HttpServer {
+interface HttpServer {
   url: string;
   /** Stops accepting connections, and gives active requests `timeoutMs` to finish. */
   close: (timeoutMs?: number) => Promise<void>;
