@@ -1,12 +1,6 @@
-import { MS_PER_DAY } from '@portico/core';
+import { type BillingEntitlement, BillingError, FREE_ENTITLEMENT, MS_PER_DAY } from '@portico/core';
 
-import {
-  type Billing,
-  type BillingEntitlement,
-  BillingError,
-  type BillingPlan,
-  FREE_ENTITLEMENT,
-} from '../src/platform/billing';
+import type { Billing, BillingPlan } from '../src/platform/billing';
 import type { DevStorage } from './devStorage';
 
 export const FAKE_ENTITLEMENT_KEY = 'fakeBilling.entitlement';

@@ -1,6 +1,5 @@
-import type { Entitlement } from '@portico/core';
+import { type BillingEntitlement, type Entitlement, FREE_ENTITLEMENT } from '@portico/core';
 
-import { type BillingEntitlement, FREE_ENTITLEMENT } from '../platform/billing';
 import { defineDeviceValue, setDeviceValue } from './deviceValueRepository';
 import type { LocalStore } from './LocalStore';
 

@@ -1,4 +1,4 @@
-import type { Entitlement } from '@portico/core';
+import { type BillingEntitlement, BillingError, FREE_ENTITLEMENT } from '@portico/core';
 
 export interface BillingPlan {
   id: string;
@@ -6,10 +6,6 @@ export interface BillingPlan {
   /** Formatted by the billing service in the currency of the user's storefront. */
   formattedPrice: string;
 }
-
-export type BillingEntitlement = Omit<Entitlement, 'checkedAt'>;
-
-export const FREE_ENTITLEMENT: BillingEntitlement = { premium: false, expiresAt: null };
 
 /** The app store's subscriptions. A method rejects if the service is unreachable or refuses. */
 export interface Billing {
@@ -20,15 +16,6 @@ export interface Billing {
   restore: () => Promise<BillingEntitlement | 'cancelled'>;
   /** Runs without user action, so it must not show a prompt. */
   getEntitlement: () => Promise<BillingEntitlement>;
-}
-
-export type BillingErrorCode =
-  'unavailable' | 'offline' | 'timeout' | 'failed' | 'pending' | 'nothingToRestore';
-
-export class BillingError extends Error {
-  constructor(readonly code: BillingErrorCode) {
-    super(`Billing request ended with code ${code}`);
-  }
 }
 
 /** For a build without a store adapter. It offers no plan and never grants premium. */

@@ -1,3 +1,4 @@
+import { type BillingEntitlement, BillingError, type BillingErrorCode } from '@portico/core';
 import { onlineManager } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
 
@@ -5,15 +6,9 @@ import { getDeviceValue } from '../../db/deviceValueRepository';
 import { ENTITLEMENT, saveEntitlement } from '../../db/entitlementRepository';
 import type { LocalStore } from '../../db/LocalStore';
 import { logWarning } from '../../logger';
-import {
-  type Billing,
-  type BillingEntitlement,
-  BillingError,
-  type BillingErrorCode,
-  type BillingPlan,
-} from '../../platform/billing';
+import type { Billing, BillingPlan } from '../../platform/billing';
 
-export const BILLING_TIMEOUT_MS = 15_000;
+const BILLING_TIMEOUT_MS = 15_000;
 
 /** Rejects if offline or after `BILLING_TIMEOUT_MS`. A timeout does not abort `sendRequest`. */
 async function runBillingRequest<Result>(sendRequest: () => Promise<Result>): Promise<Result> {

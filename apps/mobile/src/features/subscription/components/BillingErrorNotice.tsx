@@ -1,9 +1,9 @@
+import type { BillingErrorCode } from '@portico/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import type { BillingErrorCode } from '../../../platform/billing';
 
 interface BillingErrorNoticeProps {
   code: BillingErrorCode;

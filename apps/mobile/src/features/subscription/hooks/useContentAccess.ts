@@ -4,8 +4,6 @@ import { useMemo } from 'react';
 import { openPaywall } from '../paywallStore';
 import { usePremiumStatus } from './usePremiumStatus';
 
-export type { GatedItem };
-
 export interface ContentAccess {
   canAccess: (item: GatedItem) => boolean;
   /** Calls `onGranted` at once if `item` is accessible, or else after a purchase on the paywall. */
