@@ -4,24 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { SegmentedControl } from '../../components/SegmentedControl';
 import { StackScreen } from '../../components/StackScreen';
 import { useContent } from '../../hooks/useContent';
 import type { RouteProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
 import { QuoteListItem } from '../explore/components/QuoteListItem';
 import { ExerciseList } from './components/ExerciseList';
+import { type PrincipleSegment, PrincipleSegments } from './components/PrincipleSegments';
 import { PrincipleSummary } from './components/PrincipleSummary';
 import { ReflectionList } from './components/ReflectionList';
 import { TeachingText } from './components/TeachingText';
 import { TeachingsScreen } from './TeachingsScreen';
 
-const SEGMENTS = ['learn', 'quotes', 'practice'] as const;
-
 export function PrincipleScreen({ route }: RouteProps<'Principle'>): ReactElement {
   const { t } = useTranslation();
   const { principlesById, quotesById } = useContent();
-  const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('learn');
+  const [segment, setSegment] = useState<PrincipleSegment>('learn');
   const principle = principlesById.get(route.params.principleId);
   if (!principle) {
     return <TeachingsScreen />;
@@ -30,11 +28,7 @@ export function PrincipleScreen({ route }: RouteProps<'Principle'>): ReactElemen
   return (
     <StackScreen title={principle.title}>
       <View style={styles.segments}>
-        <SegmentedControl
-          options={SEGMENTS.map((value) => ({ value, label: t(`teachings.segments.${value}`) }))}
-          value={segment}
-          onChange={setSegment}
-        />
+        <PrincipleSegments value={segment} onChange={setSegment} />
       </View>
       {/* The key resets the scroll offset when the segment changes. */}
       <ScreenScrollView key={segment}>
