@@ -1,4 +1,9 @@
-import { type CalendarDate, type CitadelActivity, toCalendarDate } from '@portico/core';
+import {
+  type CalendarDate,
+  type CitadelActivity,
+  omitFinishedSessions,
+  toCalendarDate,
+} from '@portico/core';
 import { and, count, desc, eq, lte, sql } from 'drizzle-orm';
 import groupBy from 'lodash/groupBy';
 import orderBy from 'lodash/orderBy';
@@ -58,7 +63,7 @@ function parseCompletion({ id, finishedAt }: typeof completions.$inferSelect): C
 /** These tables have at most one row per item of the content package, so they are read whole. */
 function listContentActivities(store: LocalStore): CitadelActivity[] {
   const statements = getStatements(store.database);
-  return [
+  return omitFinishedSessions([
     ...statements.selectCompletions.all().map(parseCompletion),
     ...statements.selectBookProgress.all().map((row): CitadelActivity => ({
       kind: 'reading',
@@ -75,7 +80,7 @@ function listContentActivities(store: LocalStore): CitadelActivity[] {
       date: toCalendarDate(row.doneAt),
       principleId: row.principleId,
     })),
-  ];
+  ]);
 }
 
 /** Returns the latest dates with activity up to and including `maxDate`, newest first. */

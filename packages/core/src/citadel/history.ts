@@ -23,3 +23,21 @@ export function calculateActivityPoints(activity: CitadelActivity): number {
       return POINTS_PER_RECORD[activity.kind];
   }
 }
+
+function isSessionOf(session: CitadelActivity, completion: CitadelActivity): boolean {
+  if (session.kind === 'reading' && completion.kind === 'book') {
+    return session.sectionId.startsWith(`${completion.bookId}.`);
+  }
+  if (session.kind === 'listening' && completion.kind === 'episode') {
+    return session.episodeId === completion.episodeId;
+  }
+  return false;
+}
+
+/** Removes each session whose book or episode has a completion on the same date. */
+export function omitFinishedSessions(activities: readonly CitadelActivity[]): CitadelActivity[] {
+  return activities.filter(
+    (activity) =>
+      !activities.some((other) => other.date === activity.date && isSessionOf(activity, other)),
+  );
+}

@@ -3,10 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '../../../components/Card';
+import { GradientCard } from '../../../components/GradientCard';
 import { Text } from '../../../components/Text';
 import { spacing } from '../../../theme';
-import { ARTWORK_COLORS } from '../artwork/layers';
 import { getStructure } from '../artwork/structures';
 import { CitadelArtwork } from './CitadelArtwork';
 import { LevelHeading } from './LevelHeading';
@@ -16,7 +15,7 @@ export function CitadelSummary({ citadel }: { citadel: Citadel }): ReactElement 
   const { t } = useTranslation();
   const { level } = citadel;
   return (
-    <Card style={styles.card}>
+    <GradientCard gradient="citadel" style={styles.card}>
       <CitadelArtwork level={level} />
       <View style={styles.details}>
         <LevelHeading level={level} variant="wordmark" />
@@ -32,12 +31,11 @@ export function CitadelSummary({ citadel }: { citadel: Citadel }): ReactElement 
           </Text>
         )}
       </View>
-    </Card>
+    </GradientCard>
   );
 }
 
 const styles = StyleSheet.create({
-  // The ground of the artwork continues behind the text.
-  card: { gap: 0, padding: 0, overflow: 'hidden', backgroundColor: ARTWORK_COLORS.ground },
-  details: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  card: { gap: 0, padding: 0 },
+  details: { gap: spacing.md, padding: spacing.lg },
 });
