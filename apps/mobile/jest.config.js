@@ -30,8 +30,14 @@ function createProject(platform) {
       `/node_modules/(?!(${ES_MODULE_PACKAGES.join('|')}))`,
       ...preset.transformIgnorePatterns.slice(1),
     ],
-    // Jest has no native XMLHttpRequest, so axios reaches the test server through Node's HTTP client.
-    moduleNameMapper: { ...preset.moduleNameMapper, '^axios$': require.resolve('axios') },
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      // Jest has no native XMLHttpRequest, so axios uses Node's HTTP client.
+      '^axios$': require.resolve('axios'),
+      // Metro resolves this entry to its source, whose gesture callbacks Babel turns into worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
   };
 }
 

@@ -9,6 +9,7 @@ import { createPreviewDeviceSecurity } from './deviceSecurity';
 import { createPreviewDownloadStorage } from './downloadStorage';
 import { createPreviewFileTransfer } from './fileTransfer';
 import { InMemoryNotificationScheduler } from './InMemoryNotificationScheduler';
+import { installPreviewStyles } from './installPreviewStyles';
 import { createPreviewNetwork } from './network';
 import { PreviewTimePicker } from './PreviewTimePicker';
 import { createPreviewSharing } from './sharing';
@@ -19,6 +20,7 @@ import { createPreviewTokenStorage } from './tokenStorage';
 export async function createPreviewDependencies(
   apiBaseUrl: string,
 ): Promise<Omit<AppDependencies, 'billing' | 'pushGateway'>> {
+  installPreviewStyles();
   const database = await openPreviewDatabase();
   return {
     apiBaseUrl,

@@ -53,7 +53,13 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[color]} />}
       {icon && !isLoading && <Icon icon={icon} color={color} size={18} />}
-      <Text variant="button" color={color} align="center" style={styles.label}>
+      <Text
+        variant="button"
+        color={color}
+        align="center"
+        maxFontSizeMultiplier={isPill ? 1.2 : undefined}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touchable>

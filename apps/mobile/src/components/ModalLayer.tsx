@@ -4,6 +4,7 @@ import { useReducedMotion } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../theme';
 import { ModalsSuspendedContext } from './ModalsSuspendedContext';
+import { useModalRegistration } from './openModalStore';
 
 interface ModalLayerProps {
   isVisible: boolean;
@@ -21,6 +22,7 @@ export function ModalLayer({
 }: ModalLayerProps): ReactElement {
   const styles = useStyles();
   const isSuspended = useContext(ModalsSuspendedContext);
+  useModalRegistration(isVisible);
   const animationType = useReducedMotion() ? 'none' : 'fade';
   return (
     <Modal

@@ -16,13 +16,14 @@ export function Text({
   variant = 'body',
   color = 'text',
   align,
+  maxFontSizeMultiplier = MAX_SCALED_FONT_SIZE / typography[variant].fontSize,
   style,
   ...textProps
 }: TextProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_SCALED_FONT_SIZE / typography[variant].fontSize}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[typography[variant], { color: colors[color], textAlign: align }, style]}
       {...textProps}
     />

@@ -3,6 +3,7 @@ import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { ModalsSuspendedContext } from '../../../components/ModalsSuspendedContext';
+import { useDeferredModalVisibility } from '../../../components/openModalStore';
 import { CITADEL_TOPICS, getCitadel } from '../../../db/citadelRepository';
 import { defineDeviceValue } from '../../../db/deviceValueRepository';
 import { ACCOUNT } from '../../../db/identityRepository';
@@ -63,9 +64,12 @@ export function useLevelUp(): LevelUp {
     };
   }, [isRestoringRecords, store]);
 
+  const isNoticeVisible = useDeferredModalVisibility(
+    isNoticePending && canShowNotice && !isRestoringRecords,
+  );
   return {
     level,
-    isNoticeVisible: isNoticePending && canShowNotice && !isRestoringRecords,
+    isNoticeVisible,
     dismissNotice: () => setHighestLevel({ level, isNoticePending: false }),
   };
 }

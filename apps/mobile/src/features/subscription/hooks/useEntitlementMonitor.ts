@@ -1,22 +1,13 @@
-import { getPremiumStatus, MS_PER_MINUTE, type PremiumStatus } from '@portico/core';
+import { getPremiumStatus, type PremiumStatus } from '@portico/core';
 import { useQuery } from '@tanstack/react-query';
-import { useEffect, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
+import { useEffect } from 'react';
 
 import { ENTITLEMENT } from '../../../db/entitlementRepository';
+import { useClockValue } from '../../../hooks/useClockValue';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useDeviceValue } from '../../../hooks/useDeviceValue';
 import { useLocalStore } from '../../../hooks/useLocalStore';
 import { checkEntitlement } from '../billingRequests';
-
-function subscribeToClock(onChange: () => void): () => void {
-  const intervalId = setInterval(onChange, MS_PER_MINUTE);
-  const subscription = AppState.addEventListener('change', onChange);
-  return () => {
-    clearInterval(intervalId);
-    subscription.remove();
-  };
-}
 
 /**
  * Returns the status of the cached entitlement. Checks it at launch, on foreground, on reconnect,
@@ -26,9 +17,7 @@ export function useEntitlementMonitor(): PremiumStatus {
   const store = useLocalStore();
   const { billing } = useDependencies();
   const [entitlement] = useDeviceValue(ENTITLEMENT);
-  const status = useSyncExternalStore(subscribeToClock, () =>
-    getPremiumStatus(entitlement, Date.now()),
-  );
+  const status = useClockValue((now) => getPremiumStatus(entitlement, now));
 
   const { refetch } = useQuery({
     queryKey: ['entitlementCheck'],
