@@ -1,0 +1,112 @@
+import type { Book, Quote } from '@portico/content';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ProgressBar } from '../../../components/ProgressBar';
+import { StackScreen } from '../../../components/StackScreen';
+import { useContent } from '../../../hooks/useContent';
+import { useDeviceValue } from '../../../hooks/useDeviceValue';
+import { useReadingPosition } from '../hooks/useReadingPosition';
+import { buildReaderRows, findRowIndex, type ReaderRow } from '../readerRows';
+import { READER_TEXT_SIZE, TEXT_STYLES_BY_SIZE } from '../readerTextSize';
+import { BookEnding } from './BookEnding';
+import { BookOpening } from './BookOpening';
+import { BookSection } from './BookSection';
+import { ReaderList } from './ReaderList';
+import { ReaderToolbar } from './ReaderToolbar';
+import { ReaderViewport } from './ReaderViewport';
+import { SectionQuotesSheet } from './SectionQuotesSheet';
+import { StartTrackingBar } from './StartTrackingBar';
+
+interface BookReaderProps {
+  book: Book;
+  linkedSectionId?: string;
+}
+
+export function BookReader({ book, linkedSectionId }: BookReaderProps): ReactElement {
+  const { t } = useTranslation();
+  const content = useContent();
+  const [textSize] = useDeviceValue(READER_TEXT_SIZE);
+  const { rowKey, markerSectionId, isTracking, updatePosition, startTracking } = useReadingPosition(
+    book,
+    linkedSectionId,
+  );
+  const [isQuoteSheetVisible, setIsQuoteSheetVisible] = useState(false);
+  const [sheetQuotes, setSheetQuotes] = useState<Quote[]>([]);
+  const [jumpCount, setJumpCount] = useState(0);
+  const rows = useMemo(() => buildReaderRows(content, book), [book, content]);
+  const topRowIndex = findRowIndex(rows, rowKey);
+  const textStyle = TEXT_STYLES_BY_SIZE[textSize];
+
+  const showQuotes = useCallback((quotes: Quote[]) => {
+    setSheetQuotes(quotes);
+    setIsQuoteSheetVisible(true);
+  }, []);
+
+  function jumpToRow(targetRowKey: string): void {
+    updatePosition(targetRowKey);
+    setJumpCount(jumpCount + 1);
+  }
+
+  function renderRow({ item: row }: { item: ReaderRow }): ReactElement {
+    switch (row.kind) {
+      case 'opening':
+        return (
+          <BookOpening
+            book={book}
+            markerSectionId={markerSectionId}
+            textStyle={textStyle}
+            onSelectSection={jumpToRow}
+          />
+        );
+      case 'section':
+        return (
+          <BookSection
+            section={row.section}
+            quotes={row.quotes}
+            textStyle={textStyle}
+            hasReadMarker={row.key === markerSectionId}
+            isHighlighted={row.key === linkedSectionId}
+            onShowQuotes={showQuotes}
+          />
+        );
+      case 'ending':
+        return <BookEnding book={book} />;
+    }
+  }
+
+  return (
+    <StackScreen
+      title={t('common.book', { book: book.id })}
+      actions={
+        <ReaderToolbar
+          book={book}
+          currentRowKey={rowKey}
+          markerSectionId={markerSectionId}
+          onSelectRow={jumpToRow}
+        />
+      }
+    >
+      <ProgressBar
+        label={t('library.progress')}
+        fraction={topRowIndex / book.sectionIds.length}
+        height={2}
+      />
+      <ReaderViewport>
+        <ReaderList
+          rows={rows}
+          topRowIndex={topRowIndex}
+          jumpCount={jumpCount}
+          renderRow={renderRow}
+          onTopRowChange={updatePosition}
+        />
+      </ReaderViewport>
+      {!isTracking && <StartTrackingBar onPress={startTracking} />}
+      <SectionQuotesSheet
+        isVisible={isQuoteSheetVisible}
+        quotes={sheetQuotes}
+        onClose={() => setIsQuoteSheetVisible(false)}
+      />
+    </StackScreen>
+  );
+}

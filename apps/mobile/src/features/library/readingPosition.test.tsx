@@ -1,0 +1,254 @@
+import type { Language } from '@portico/core';
+import { QueryClientProvider, type QueryClientProviderProps } from '@tanstack/react-query';
+import { act, screen } from '@testing-library/react-native';
+
+import { setAppState } from '../../../test/appState';
+import {
+  emitScrollEvent,
+  getTopRow,
+  openBook,
+  scrollByRows,
+  selectContentsEntry,
+  setRowHeight,
+  waitForList,
+} from '../../../test/bookReader';
+import { advanceTime, flushUpdates } from '../../../test/clock';
+import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
+import { enterText, pressButton, pressControl } from '../../../test/interactions';
+import { renderApp } from '../../../test/renderApp';
+import { getBookProgress, saveReadMarker } from '../../db/bookProgressRepository';
+import { updateSettings } from '../../db/settingsRepository';
+import { MARKER_DEBOUNCE_MS } from './hooks/useReadMarkerWriter';
+
+let device: TestDevice;
+
+beforeEach(() => {
+  device = createTestDevice();
+  setRowHeight(900);
+});
+
+function getMarkerSectionId(bookId: number): string | null {
+  return getBookProgress(device.store, bookId).lastSectionId;
+}
+
+/** Changes the language without leaving the screen, as a sync from another device does. */
+async function changeStoredLanguage(language: Language): Promise<void> {
+  const { client } = screen.UNSAFE_getByType(QueryClientProvider).props as QueryClientProviderProps;
+  updateSettings(device.store, { language });
+  await act(() => client.invalidateQueries({ queryKey: ['settings'] }));
+  await flushUpdates();
+}
+
+describe('a book without a read marker', () => {
+  beforeEach(async () => {
+    await renderApp(device);
+    await openBook(2);
+  });
+
+  it('opens at the introduction', () => {
+    expect(getTopRow()).toHaveTextContent(/While There Is Time.*Among the Quadi/);
+  });
+
+  it('stores no marker when only the introduction is read', async () => {
+    await pressButton('Back');
+
+    expect(getMarkerSectionId(2)).toBeNull();
+  });
+
+  it('skips the introduction', async () => {
+    await pressButton('Skip to the text');
+
+    expect(getTopRow()).toHaveTextContent(/^2\.1\D/);
+  });
+
+  it('jumps to a section from the table of contents', async () => {
+    await selectContentsEntry('Book 2, section 14');
+
+    expect(getTopRow()).toHaveTextContent(/^2\.14/);
+  });
+});
+
+describe('a book with the read marker at 2.11', () => {
+  beforeEach(async () => {
+    saveReadMarker(device.store, { bookId: 2, lastSectionId: '2.11' });
+    await renderApp(device);
+    await openBook(2);
+  });
+
+  it('opens at the marked section', () => {
+    expect(getTopRow()).toHaveTextContent(/^2\.11Your place/);
+  });
+
+  it('shows 11 of 17 sections on the progress line', () => {
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 65 });
+  });
+
+  it('stays at 2.11 when the text size changes', async () => {
+    await pressButton('Text size');
+    setRowHeight(1400);
+
+    await pressControl('radio', 'Largest');
+    await pressButton('Close');
+    await waitForList();
+
+    expect(getTopRow()).toHaveTextContent(/^2\.11/);
+  });
+
+  it('stays at 2.11 when the language changes while it is open', async () => {
+    setRowHeight(1100);
+
+    await changeStoredLanguage('pt');
+    await waitForList();
+
+    expect(getTopRow()).toHaveTextContent(/^2\.11.*deuses/);
+  });
+
+  it('reopens at 2.11 after a language change in Settings', async () => {
+    await pressButton('Back');
+    await pressButton('Settings');
+    await pressButton(/^Language/);
+    await pressControl('radio', 'Español');
+    await pressButton('Volver');
+
+    await pressButton(/^Libro 2,/);
+    await waitForList();
+
+    expect(getTopRow()).toHaveTextContent(/^2\.11Vas por aquí.*dioses/);
+  });
+
+  it('moves the marker after scrolling pauses', async () => {
+    await scrollByRows(1);
+    await advanceTime(MARKER_DEBOUNCE_MS);
+
+    expect(getMarkerSectionId(2)).toBe('2.12');
+  });
+
+  it('writes nothing while scrolling continues', async () => {
+    for (const rowCount of [1, 2, 3]) {
+      await scrollByRows(rowCount);
+      await advanceTime(MARKER_DEBOUNCE_MS / 2);
+    }
+
+    expect(getMarkerSectionId(2)).toBe('2.11');
+  });
+
+  it('writes a pending marker on leaving the screen', async () => {
+    await scrollByRows(1);
+
+    await pressButton('Back');
+
+    expect(getMarkerSectionId(2)).toBe('2.12');
+  });
+
+  it('writes a pending marker when the app enters the background', async () => {
+    await scrollByRows(1);
+
+    await setAppState('background');
+
+    expect(getMarkerSectionId(2)).toBe('2.12');
+  });
+
+  it('keeps the last of two positions reported between renders', async () => {
+    await scrollByRows(0.5);
+
+    // The list reports 2.12 and then 2.11 in the same tick.
+    emitScrollEvent(1);
+    await scrollByRows(0.5);
+    await pressButton('Back');
+
+    expect(getMarkerSectionId(2)).toBe('2.11');
+  });
+
+  it('keeps the marker on a return to the introduction', async () => {
+    await scrollByRows(-1);
+
+    await selectContentsEntry('Introduction');
+    await advanceTime(MARKER_DEBOUNCE_MS);
+
+    expect(getMarkerSectionId(2)).toBe('2.11');
+  });
+
+  it('returns to the marker from the introduction', async () => {
+    await selectContentsEntry('Introduction');
+
+    await pressButton('Continue at section 11');
+
+    expect(getTopRow()).toHaveTextContent(/^2\.11/);
+  });
+
+  it('moves the marker to the last section at the ending', async () => {
+    await selectContentsEntry('End of Book 2');
+    await pressButton('Back');
+
+    expect(getMarkerSectionId(2)).toBe('2.17');
+  });
+
+  it('does not overwrite a newer marker when it closes without scrolling', async () => {
+    saveReadMarker(device.store, { bookId: 2, lastSectionId: '2.15' });
+
+    await pressButton('Back');
+
+    expect(getMarkerSectionId(2)).toBe('2.15');
+  });
+});
+
+describe('a book with an unknown marker section id', () => {
+  it('opens at the introduction', async () => {
+    saveReadMarker(device.store, { bookId: 2, lastSectionId: '2.99' });
+    await renderApp(device);
+
+    await openBook(2);
+
+    expect(getTopRow()).toHaveTextContent(/Introduction/);
+  });
+});
+
+describe('a book opened by a link to 1.11', () => {
+  beforeEach(async () => {
+    saveReadMarker(device.store, { bookId: 1, lastSectionId: '1.3' });
+    await renderApp(device);
+    await openBook(1);
+    await pressButton('Glossary');
+    await enterText('Search the glossary', 'Fronto rhetoric');
+    await pressButton('Book 1, section 11');
+    await waitForList();
+  });
+
+  it('opens at the linked section', () => {
+    expect(getTopRow()).toHaveTextContent(/^1\.11/);
+  });
+
+  it('highlights the linked section', () => {
+    expect(screen.getByTestId('highlighted-section')).toHaveTextContent(/^1\.11/);
+  });
+
+  it('does not move the marker on scrolling', async () => {
+    await scrollByRows(1);
+    await pressButton('Back');
+
+    expect(getMarkerSectionId(1)).toBe('1.3');
+  });
+
+  it('moves the marker when tracking starts', async () => {
+    await pressButton('Keep my place here');
+
+    expect(getMarkerSectionId(1)).toBe('1.11');
+  });
+
+  it('moves the marker on scrolling after tracking starts', async () => {
+    await pressButton('Keep my place here');
+
+    await scrollByRows(1);
+    await pressButton('Back');
+
+    expect(getMarkerSectionId(1)).toBe('1.12');
+  });
+
+  it('leaves the position of the reader lower in the stack unchanged', async () => {
+    await pressButton('Back');
+    await pressButton('Back');
+    await waitForList();
+
+    expect(getTopRow()).toHaveTextContent(/^1\.3/);
+  });
+});
