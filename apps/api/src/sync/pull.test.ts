@@ -1,7 +1,8 @@
 import { MAX_PULL_BYTE_COUNT } from '@portico/core';
 import { describe, expect, it } from 'vitest';
 
-import { readError } from '../../test/httpClient';
+import { buildAuthHeaders } from '../../test/apiClient';
+import { readError, readJson } from '../../test/httpClient';
 import { buildEntries, buildEntry } from '../../test/recordBuilders';
 import { EMAIL, setUpSession } from '../../test/setUpTestServer';
 
@@ -30,6 +31,23 @@ describe('GET /sync', () => {
     const page = await server.pullPage(session);
     expect(page.records).toHaveLength(1000);
     expect(page.hasMore).toBe(true);
+  });
+
+  it('limits a page to the requested limit', async () => {
+    const { server, session } = await setUpSession();
+    await server.pushRecords(session, buildEntries(3));
+    const response = await server.sendRequest('/sync?limit=2', {
+      headers: buildAuthHeaders(session),
+    });
+    expect(readJson(response)).toHaveProperty('records.length', 2);
+  });
+
+  it.each(['0', '1001', 'all'])('returns 400 for limit=%s', async (limit) => {
+    const { server, session } = await setUpSession();
+    const response = await server.sendRequest(`/sync?limit=${limit}`, {
+      headers: buildAuthHeaders(session),
+    });
+    expect(response.status).toBe(400);
   });
 
   it('limits a page by its size in bytes', async () => {

@@ -1,9 +1,4 @@
-import {
-  MAX_PULL_BYTE_COUNT,
-  MAX_PULL_RECORD_COUNT,
-  type StoredRecord,
-  type SyncRecord,
-} from '@portico/core';
+import { MAX_PULL_BYTE_COUNT, type StoredRecord, type SyncRecord } from '@portico/core';
 import { and, eq, gt, lte, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
@@ -22,7 +17,7 @@ export interface RecordStore {
   writeRecord: (userId: string, sequence: number, stored: StoredRecord) => void;
   /** Returns 0 for a user without records. */
   getLastSequence: (userId: string) => number;
-  readPage: (userId: string, afterSequence: number) => RecordPage;
+  readPage: (userId: string, afterSequence: number, limit: number) => RecordPage;
 }
 
 export function createRecordStore(database: Database): RecordStore {
@@ -75,7 +70,7 @@ export function createRecordStore(database: Database): RecordStore {
     .from(records)
     .where(isAfterCursor)
     .orderBy(records.sequence)
-    .limit(MAX_PULL_RECORD_COUNT)
+    .limit(sql.placeholder('limit'))
     .prepare();
 
   // As one blob, a page goes from SQLite to the socket without being decoded and encoded again.
@@ -106,11 +101,11 @@ export function createRecordStore(database: Database): RecordStore {
       return lastSequenceQuery.get({ userId })?.sequence ?? 0;
     },
 
-    readPage(userId, afterSequence) {
+    readPage(userId, afterSequence, limit) {
       let endSequence = afterSequence;
       let pageByteCount = 0;
       // The schemas keep one record far below the byte limit, so a page always advances.
-      for (const { sequence, byteCount } of sizesQuery.all({ userId, afterSequence })) {
+      for (const { sequence, byteCount } of sizesQuery.all({ userId, afterSequence, limit })) {
         pageByteCount += byteCount;
         if (pageByteCount > MAX_PULL_BYTE_COUNT) {
           break;

@@ -11,6 +11,9 @@ import type { ApiSession } from './ApiSession';
 // Transfers a full batch or page at 140 kbit/s.
 const TRANSFER_TIMEOUT_MS = 60_000;
 
+// A page commits in one transaction, which blocks the JS thread.
+const PULL_RECORD_COUNT = 250;
+
 export type PushPath = '/sync' | '/auth/guest-merge';
 
 export async function pushRecords(
@@ -24,7 +27,7 @@ export async function pushRecords(
 }
 
 export async function pullPage(session: ApiSession, cursor: string | null): Promise<PullResponse> {
-  const params = { since: cursor ?? undefined };
+  const params = { since: cursor ?? undefined, limit: PULL_RECORD_COUNT };
   return pullResponseSchema.parse(
     await session.sendRequest({ url: '/sync', params, timeout: TRANSFER_TIMEOUT_MS }),
   );

@@ -13,7 +13,7 @@ import { defineDeviceValue, getDeviceValue, setDeviceValue } from './deviceValue
 import { saveJournalDraft } from './journalDraftRepository';
 import { listJournalEntries } from './journalRepository';
 import type { LocalStore } from './LocalStore';
-import { putRecord } from './recordRepository';
+import { putRecords } from './recordRepository';
 import { getSettings, IS_ONBOARDED, updateSettings } from './settingsRepository';
 
 function insertDraft(store: LocalStore, body: string): void {
@@ -33,7 +33,7 @@ function listNonEmptyTables({ database }: LocalStore): string[] {
 describe('eraseUserRows', () => {
   it('empties every table except device_values', () => {
     const store = createTestStore();
-    buildRecordOfEachType().forEach((record) => putRecord(store, record, 'pending'));
+    putRecords(store, buildRecordOfEachType(), 'pending');
     insertDraft(store, 'draft');
 
     eraseUserRows(store, []);

@@ -19,7 +19,7 @@ import {
   getRecord,
   getRecordData,
   getRecordVersion,
-  putRecord,
+  putRecords,
   saveRecord,
 } from './recordRepository';
 import { updateSettings } from './settingsRepository';
@@ -55,7 +55,7 @@ describe('backup', () => {
     });
     function assertRoundTrip(records: LiveRecord[]): void {
       const [sourceStore, emptyStore] = [createTestStore(), createTestStore()];
-      records.forEach((record) => putRecord(sourceStore, record, 'synced'));
+      putRecords(sourceStore, records, 'synced');
 
       importBytes(emptyStore, createBackupBytes(sourceStore));
 
@@ -151,16 +151,18 @@ describe('restore', () => {
 
   it('adds no copy of a synced version that the stored edit derives from', () => {
     const id = insertJournalEntry(store);
-    putRecord(
+    putRecords(
       store,
-      {
-        type: 'journalEntry',
-        id,
-        updatedAt: 5,
-        baseUpdatedAt: 5,
-        deleted: false,
-        data: buildJournalEntry({ body: 'Old' }),
-      },
+      [
+        {
+          type: 'journalEntry',
+          id,
+          updatedAt: 5,
+          baseUpdatedAt: 5,
+          deleted: false,
+          data: buildJournalEntry({ body: 'Old' }),
+        },
+      ],
       'synced',
     );
     const backup = createBackupBytes(store);

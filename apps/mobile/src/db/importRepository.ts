@@ -15,10 +15,9 @@ import compact from 'lodash/compact';
 import noop from 'lodash/noop';
 import partition from 'lodash/partition';
 
-import { putPendingRecords } from './importBatchRepository';
 import { createImportPlanner, type PlannedWrites } from './importPlanner';
 import { type ChangeTopic, LocalStore } from './LocalStore';
-import { getRecordVersion } from './recordRepository';
+import { getRecordVersion, putRecords } from './recordRepository';
 
 export interface ImportCounts {
   /** The added and replaced records, without conflict copies. */
@@ -95,7 +94,7 @@ export function* writeImport(store: LocalStore, request: ImportRequest): Batched
   batchStore.subscribeToCommits((topics) => topics.forEach((topic) => changedTopics.add(topic)));
   try {
     return yield* processImport(batchStore, request, (records) =>
-      putPendingRecords(batchStore, records),
+      putRecords(batchStore, records, 'pending'),
     );
   } finally {
     store.runTransaction([...changedTopics], noop);

@@ -7,7 +7,7 @@ import {
   getRecord,
   getRecordData,
   getRecordVersion,
-  putRecord,
+  putRecords,
   saveRecord,
 } from './recordRepository';
 
@@ -29,9 +29,9 @@ describe('local edits', () => {
 
   it('supersedes a version that is ahead of the device clock', () => {
     const updatedAt = Date.now() + 3_600_000;
-    putRecord(
+    putRecords(
       store,
-      { type: 'savedQuote', id, updatedAt, baseUpdatedAt: updatedAt, deleted: false, data },
+      [{ type: 'savedQuote', id, updatedAt, baseUpdatedAt: updatedAt, deleted: false, data }],
       'synced',
     );
 

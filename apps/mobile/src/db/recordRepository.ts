@@ -1,4 +1,5 @@
 import type { RecordData, RecordType, SyncRecord } from '@portico/core';
+import partition from 'lodash/partition';
 
 import type { LocalStore } from './LocalStore';
 import { getRecordStatements, getVersionStatements } from './recordStatements';
@@ -41,24 +42,33 @@ export function getRecord<Type extends RecordType>(
   } as SyncRecord<Type>;
 }
 
-/** Stores `record` exactly as given. The row and its `syncStatus` commit together. */
-export function putRecord(store: LocalStore, record: SyncRecord, syncStatus: SyncStatus): void {
-  const { type, id, updatedAt, baseUpdatedAt, deleted, data } = record;
-  const { upsertRow, deleteRow } = getRecordStatements(store.database, type);
-  store.runTransaction([type, 'syncQueue'], () => {
-    if (deleted) {
-      deleteRow.run({ id });
-    } else {
-      upsertRow.run({ ...data, id, updatedAt });
+export function putRecordVersions(store: LocalStore, versions: readonly RecordVersion[]): void {
+  store.runTransaction(['syncQueue'], () =>
+    getVersionStatements(store.database).upsertVersions(versions),
+  );
+}
+
+/** Stores `records`, which must be distinct, exactly as given. Rows and `syncStatus` commit together. */
+export function putRecords(
+  store: LocalStore,
+  records: readonly SyncRecord[],
+  syncStatus: SyncStatus,
+): void {
+  const types = [...new Set(records.map((record) => record.type))];
+  store.runTransaction(types, () => {
+    for (const type of types) {
+      const { upsertRows, deleteRow } = getRecordStatements(store.database, type);
+      const [tombstones, liveRecords] = partition(
+        records.filter((record) => record.type === type),
+        'deleted',
+      );
+      tombstones.forEach(({ id }) => deleteRow.run({ id }));
+      upsertRows(liveRecords.map(({ id, updatedAt, data }) => ({ ...data, id, updatedAt })));
     }
-    getVersionStatements(store.database).upsertVersion.run({
-      type,
-      id,
-      updatedAt,
-      baseUpdatedAt,
-      deleted,
-      syncStatus,
-    });
+    putRecordVersions(
+      store,
+      records.map(({ data, ...version }) => ({ ...version, syncStatus })),
+    );
   });
 }
 
@@ -78,7 +88,7 @@ function putLocalEdit<Type extends RecordType>(
     deleted: data === null,
     data,
   };
-  putRecord(store, record as SyncRecord, 'pending');
+  putRecords(store, [record as SyncRecord], 'pending');
 }
 
 /** Creates or updates a record as a local edit, and queues it for sync. */

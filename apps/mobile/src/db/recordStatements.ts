@@ -2,7 +2,6 @@ import type { RecordType } from '@portico/core';
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import mapValues from 'lodash/mapValues';
-import omitBy from 'lodash/omitBy';
 
 import { cacheStatements, type Database } from './database';
 import { checkIns, habits } from './schema/habits';
@@ -31,35 +30,38 @@ export const TABLES_BY_RECORD_TYPE: Record<RecordType, RecordTable> = {
   completion: completions,
 };
 
-interface WriteStatement {
-  run: (values: Record<string, unknown>) => unknown;
-}
+type BatchUpsert = (rows: readonly object[]) => void;
 
 interface RecordTableStatements {
   selectData: { get: (values: { id: string }) => unknown };
-  upsertRow: WriteStatement;
-  deleteRow: WriteStatement;
+  upsertRows: BatchUpsert;
+  deleteRow: { run: (values: { id: string }) => unknown };
 }
 
-function prepareUpsert(
+/**
+ * Binds all rows as one JSON array, in which an absent field becomes null. One statement per row
+ * is several times slower, because FTS5 writes an index segment after every statement.
+ */
+function prepareBatchUpsert(
   database: Database,
   table: SQLiteTable,
   keyColumns: SQLiteColumn[],
-): WriteStatement {
-  const { rowId, ...columns } = getTableColumns(table);
-  const updatedColumns = omitBy(columns, (column: SQLiteColumn) => keyColumns.includes(column));
+): BatchUpsert {
+  const columns = getTableColumns(table);
+  const { rowId, ...updatedColumns } = columns;
+  const fieldValues = Object.keys(columns).map((field) => `json_extract(value, '$.${field}')`);
   const statement = database
     .insert(table)
-    .values(mapValues(columns, (_column, field) => sql.placeholder(field)))
+    // Without a where clause, SQLite parses "on conflict" as a join constraint.
+    .select(
+      sql`select ${sql.raw(fieldValues.join())} from json_each(${sql.placeholder('rowsJson')}) where true`,
+    )
     .onConflictDoUpdate({
       target: keyColumns,
       set: mapValues(updatedColumns, (column) => sql`excluded.${sql.identifier(column.name)}`),
     })
     .prepare();
-  // Every placeholder needs a value, so an absent optional field is bound as null.
-  return {
-    run: (values) => statement.run(mapValues(columns, (_column, field) => values[field] ?? null)),
-  };
+  return (rows) => statement.run({ rowsJson: JSON.stringify(rows) });
 }
 
 function prepareTableStatements(database: Database, table: RecordTable): RecordTableStatements {
@@ -67,7 +69,7 @@ function prepareTableStatements(database: Database, table: RecordTable): RecordT
   const hasId = eq(table.id, sql.placeholder('id'));
   return {
     selectData: database.select(dataColumns).from(table).where(hasId).prepare(),
-    upsertRow: prepareUpsert(database, table, [table.id]),
+    upsertRows: prepareBatchUpsert(database, table, [table.id]),
     deleteRow: database.delete(table).where(hasId).prepare(),
   };
 }
@@ -91,5 +93,8 @@ export const getVersionStatements = cacheStatements((database) => ({
       ),
     )
     .prepare(),
-  upsertVersion: prepareUpsert(database, recordVersions, [recordVersions.type, recordVersions.id]),
+  upsertVersions: prepareBatchUpsert(database, recordVersions, [
+    recordVersions.type,
+    recordVersions.id,
+  ]),
 }));

@@ -2,8 +2,12 @@ import type { PullResponse, PushResult, SyncRecord } from '@portico/core';
 
 import { defineDeviceValue, setDeviceValue } from './deviceValueRepository';
 import type { LocalStore } from './LocalStore';
-import { getRecordVersion, putRecord, type RecordVersion } from './recordRepository';
-import { getVersionStatements } from './recordStatements';
+import {
+  getRecordVersion,
+  putRecords,
+  putRecordVersions,
+  type RecordVersion,
+} from './recordRepository';
 import { queueRecordsWithStatus } from './syncQueueRepository';
 
 /**
@@ -17,45 +21,57 @@ export const SYNC_CURSOR = defineDeviceValue<string | null>('syncCursor', null);
 /** Null until the first sync after a sign-in completes. */
 export const LAST_SYNCED_AT = defineDeviceValue<number | null>('lastSyncedAt', null);
 
-function putServerRecord(store: LocalStore, record: SyncRecord): void {
-  putRecord(store, { ...record, baseUpdatedAt: record.updatedAt }, 'synced');
+/** A pushed version that the server refused as stale, and the version that won. */
+export interface LostConflict {
+  sentRecord: SyncRecord;
+  winner: SyncRecord;
 }
 
-function applyPushResult(store: LocalStore, sentRecord: SyncRecord, result: PushResult): void {
-  const { upsertVersion } = getVersionStatements(store.database);
-  const version = getRecordVersion(store, sentRecord.type, sentRecord.id);
-  const isEditedSincePush = version?.updatedAt !== sentRecord.updatedAt;
-  if (result.status === 'applied') {
-    const syncStatus = isEditedSincePush ? 'pending' : 'synced';
-    upsertVersion.run({ ...version, baseUpdatedAt: sentRecord.updatedAt, syncStatus });
-    return;
-  }
-  // The later edit stays queued with its base, so its push conflicts with a winner it has not seen.
-  if (isEditedSincePush) {
-    return;
-  }
-  if (result.status === 'stale') {
-    putServerRecord(store, result.record);
-  } else {
-    upsertVersion.run({ ...version, syncStatus: 'rejected' });
-  }
+function putServerRecords(store: LocalStore, records: readonly SyncRecord[]): void {
+  const syncedRecords = records.map((record) => ({ ...record, baseUpdatedAt: record.updatedAt }));
+  putRecords(store, syncedRecords, 'synced');
 }
 
-/** `results` has the order of `sentRecords`. A result affects only the version that was sent. */
+/**
+ * `results` has the order of `sentRecords`. A result affects only the version that was sent.
+ * Stale records stay pending, and are returned for `applyConflictWinners`.
+ */
 export function applyPushResults(
   store: LocalStore,
   sentRecords: readonly SyncRecord[],
   results: readonly PushResult[],
-): void {
-  store.runTransaction(['syncQueue'], () => {
-    sentRecords.forEach((record, index) => {
-      const result = results[index];
-      if (!result) {
-        throw new Error(`The push response has no result at index ${index}`);
-      }
-      applyPushResult(store, record, result);
-    });
+): LostConflict[] {
+  const versions: RecordVersion[] = [];
+  const lostConflicts: LostConflict[] = [];
+  sentRecords.forEach((sentRecord, index) => {
+    const result = results[index];
+    const version = getRecordVersion(store, sentRecord.type, sentRecord.id);
+    if (!result || !version) {
+      throw new Error(`The pushed record at index ${index} has no result or no stored version`);
+    }
+    const isEditedSincePush = version.updatedAt !== sentRecord.updatedAt;
+    if (result.status === 'applied') {
+      const syncStatus = isEditedSincePush ? 'pending' : 'synced';
+      versions.push({ ...version, baseUpdatedAt: sentRecord.updatedAt, syncStatus });
+    } else if (result.status === 'stale') {
+      lostConflicts.push({ sentRecord, winner: result.record });
+    } else if (!isEditedSincePush) {
+      versions.push({ ...version, syncStatus: 'rejected' });
+    }
   });
+  putRecordVersions(store, versions);
+  return lostConflicts;
+}
+
+/** A record edited since its push stays queued with its base, so its next push conflicts again. */
+export function applyConflictWinners(store: LocalStore, conflicts: readonly LostConflict[]): void {
+  const winners = conflicts
+    .filter(
+      ({ sentRecord: { type, id, updatedAt } }) =>
+        getRecordVersion(store, type, id)?.updatedAt === updatedAt,
+    )
+    .map(({ winner }) => winner);
+  putServerRecords(store, winners);
 }
 
 /** An unsynced change is never replaced: its push resolves the conflict and returns the winner. */
@@ -68,12 +84,11 @@ function isReplacedByPull(version: RecordVersion | null, pulledRecord: SyncRecor
 
 /** Commits the records of a page together with its cursor. */
 export function applyPulledPage(store: LocalStore, { records, cursor }: PullResponse): void {
+  const newerRecords = records.filter((record) =>
+    isReplacedByPull(getRecordVersion(store, record.type, record.id), record),
+  );
   store.runTransaction([], () => {
-    for (const record of records) {
-      if (isReplacedByPull(getRecordVersion(store, record.type, record.id), record)) {
-        putServerRecord(store, record);
-      }
-    }
+    putServerRecords(store, newerRecords);
     setDeviceValue(store, SYNC_CURSOR, cursor);
   });
 }

@@ -35,6 +35,7 @@ interface Device extends SyncClient {
 interface SimulationResult {
   stores: LocalStore[];
   expectedBodies: string[];
+  hasTimestampTie: boolean;
 }
 
 /** Runs `steps` on devices that start as guests, then syncs them all without faults. */
@@ -109,5 +110,9 @@ export async function runSimulation(
   await Promise.all(devices.map(ensureSession));
   await syncClients(...devices);
   vi.useRealTimers();
-  return { stores: devices.map(({ store }) => store), expectedBodies: [...user.expectedBodies] };
+  return {
+    stores: devices.map(({ store }) => store),
+    expectedBodies: [...user.expectedBodies],
+    hasTimestampTie: user.hasTimestampTie,
+  };
 }

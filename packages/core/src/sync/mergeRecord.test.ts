@@ -179,9 +179,15 @@ describe('an acknowledged version uploaded again to a restored server', () => {
     expect(mergeRecord(successor, acknowledged).conflictCopy).toBeNull();
   });
 
-  it('is not copied when a later acknowledged version is stored', () => {
+  it('is copied when a later version of unknown origin is stored', () => {
     const stored = buildEntry('later', { deviceId: 'b', updatedAt: 30, baseUpdatedAt: 30 });
-    expect(mergeRecord(stored, acknowledged).conflictCopy).toBeNull();
+    expect(mergeRecord(stored, acknowledged).conflictCopy?.data.body).toBe('earlier');
+  });
+
+  it('is not copied when a later acknowledged version replaced it on the server', () => {
+    const stored = buildEntry('later', { deviceId: 'b', updatedAt: 30, baseUpdatedAt: 30 });
+    const replacedVersions = [{ deviceId: 'b', updatedAt: 20, baseUpdatedAt: null }];
+    expect(mergeRecord({ ...stored, replacedVersions }, acknowledged).conflictCopy).toBeNull();
   });
 
   it.each([10, null])('is copied when the stored edit has baseUpdatedAt %s', (baseUpdatedAt) => {

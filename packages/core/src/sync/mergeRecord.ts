@@ -63,8 +63,8 @@ function isSameVersion(first: SyncRecord, second: SyncRecord): boolean {
 }
 
 /** False for an acknowledged or pulled version that is uploaded again after a server restore. */
-function isEdited(record: SyncRecord): boolean {
-  return record.updatedAt !== record.baseUpdatedAt;
+function isEdited(version: Pick<SyncRecord, 'updatedAt' | 'baseUpdatedAt'>): boolean {
+  return version.updatedAt !== version.baseUpdatedAt;
 }
 
 /** Returns whether `incoming` was written without knowledge of `stored`. */
@@ -74,22 +74,27 @@ function isStoredUnseen(stored: StoredRecord, incoming: DeviceRecord): boolean {
 }
 
 /** Returns whether `stored` was written without knowledge of `incoming`. */
-function isIncomingUnseen(stored: StoredRecord, incoming: DeviceRecord): boolean {
-  const { replacedVersions = [] } = stored;
-  const { updatedAt } = incoming.record;
+function isIncomingUnseen(stored: StoredRecord, { record, deviceId }: DeviceRecord): boolean {
   // Two devices can produce the same updatedAt, so a retry must also match the device.
-  const isRetry = replacedVersions.some(
-    (version) => version.deviceId === incoming.deviceId && version.updatedAt === updatedAt,
+  const isRetry = stored.replacedVersions?.some(
+    (version) => version.deviceId === deviceId && version.updatedAt === record.updatedAt,
   );
-  if (isRetry) {
-    return false;
-  }
-  // A restored server can lose an acknowledged version and then accept an edit of an earlier one.
-  const laterVersions = replacedVersions.filter((version) => version.updatedAt > updatedAt);
-  const isSkipped = [...laterVersions, stored.record].some(
-    ({ baseUpdatedAt }) => baseUpdatedAt === null || baseUpdatedAt < updatedAt,
+  return !isRetry && (isEdited(record) || !isKnownSuccessor(stored, record.updatedAt));
+}
+
+/**
+ * Returns whether `stored` is known to derive from the acknowledged version `updatedAt`. After a
+ * restore it may not: the server can lose that version and then accept an independent one.
+ */
+function isKnownSuccessor(
+  { record, replacedVersions = [] }: StoredRecord,
+  updatedAt: number,
+): boolean {
+  const wasReplaced = replacedVersions.some((version) => version.updatedAt === updatedAt);
+  const wasEdited = [...replacedVersions, record].some(
+    (version) => isEdited(version) && version.baseUpdatedAt === updatedAt,
   );
-  return isEdited(incoming.record) || isSkipped;
+  return wasReplaced || wasEdited;
 }
 
 function appendReplacedVersion(stored: StoredRecord): ReplacedVersion[] {

@@ -36,6 +36,14 @@ export type PushResult = z.infer<typeof pushResultSchema>;
 export const pushResponseSchema = z.object({ results: z.array(pushResultSchema) });
 export type PushResponse = z.infer<typeof pushResponseSchema>;
 
+/** The `limit` parameter of `GET /sync`. */
+export const pullLimitSchema = z.coerce
+  .number()
+  .int()
+  .min(1)
+  .max(MAX_PULL_RECORD_COUNT)
+  .default(MAX_PULL_RECORD_COUNT);
+
 /** The response of `GET /sync`. `cursor` is the `since` parameter of the next pull. */
 export const pullResponseSchema = z.object({
   records: z.array(syncRecordSchema),

@@ -1,3 +1,4 @@
+import type { SyncRecord } from '@portico/core';
 import { createStore } from 'zustand/vanilla';
 
 import { ApiError } from '../../api/ApiError';
@@ -7,9 +8,11 @@ import { getDeviceValue, setDeviceValue } from '../../db/deviceValueRepository';
 import type { LocalStore } from '../../db/LocalStore';
 import { readPushBatch } from '../../db/syncQueueRepository';
 import {
+  applyConflictWinners,
   applyPulledPage,
   applyPushResults,
   LAST_SYNCED_AT,
+  type LostConflict,
   queueFullSync,
   SYNC_CURSOR,
   SYNC_DEVICE_ID,
@@ -25,6 +28,10 @@ export interface SyncProgress {
 }
 
 const IDLE_PROGRESS: SyncProgress = { phase: 'idle', recordCount: 0 };
+
+function toRecordKey({ type, id }: SyncRecord): string {
+  return `${type}:${id}`;
+}
 
 /**
  * Exchanges records with the server. Each batch and page is one transaction, so a sync can stop
@@ -70,20 +77,23 @@ export class SyncEngine {
     if (getDeviceValue(this.store, SYNC_CURSOR) === null) {
       await this.pullChanges(session);
     }
-    await this.pushChanges(session);
-    await this.pullChanges(session);
+    const lostConflicts = await this.pushChanges(session);
+    await this.pullChanges(session, lostConflicts);
+    // Losing text is replaced only once its conflict copy is pulled, so a restore cannot erase it.
+    applyConflictWinners(this.store, lostConflicts);
   }
 
   /** Makes one pass over the queue, so a record that changes continually cannot delay the pull. */
-  private async pushChanges(session: ApiSession): Promise<void> {
+  private async pushChanges(session: ApiSession): Promise<LostConflict[]> {
     const { store } = this;
     const path = getDeviceValue(store, LAST_SYNCED_AT) === null ? '/auth/guest-merge' : '/sync';
     const deviceId = getDeviceValue(store, SYNC_DEVICE_ID);
+    const lostConflicts: LostConflict[] = [];
     let recordCount = 0;
     let batch = readPushBatch(store);
     while (batch) {
       const results = await sendPushBatch(session, path, { deviceId, records: batch.records });
-      applyPushResults(store, batch.records, results);
+      lostConflicts.push(...applyPushResults(store, batch.records, results));
       const invalidResults = results.filter(({ status }) => status === 'invalid');
       if (invalidResults.length > 0) {
         logWarning('Rejected records were removed from the sync queue', invalidResults);
@@ -92,14 +102,28 @@ export class SyncEngine {
       this.progressStore.setState({ phase: 'push', recordCount });
       batch = readPushBatch(store, batch.lastRowId);
     }
+    return lostConflicts;
   }
 
-  private async pullChanges(session: ApiSession): Promise<void> {
+  /** A pull skips pending records, so it updates the winners of `lostConflicts` instead. */
+  private async pullChanges(
+    session: ApiSession,
+    lostConflicts: LostConflict[] = [],
+  ): Promise<void> {
+    const conflictsByKey = new Map(
+      lostConflicts.map((conflict) => [toRecordKey(conflict.winner), conflict]),
+    );
     let recordCount = 0;
     let hasMore = true;
     while (hasMore) {
       const page = await pullPage(session, getDeviceValue(this.store, SYNC_CURSOR));
       applyPulledPage(this.store, page);
+      for (const record of page.records) {
+        const conflict = conflictsByKey.get(toRecordKey(record));
+        if (conflict) {
+          conflict.winner = record;
+        }
+      }
       recordCount += page.records.length;
       this.progressStore.setState({ phase: 'pull', recordCount });
       hasMore = page.hasMore;

@@ -19,7 +19,7 @@ import { createSyncedClient, EMAIL, listAccountBodies } from '../../../test/sync
 import { editEntry, listEntryBodies, NO_UNSYNCED_RECORDS } from '../../../test/sync/storeContents';
 import { setDeviceValue } from '../../db/deviceValueRepository';
 import type { LocalStore } from '../../db/LocalStore';
-import { putRecord } from '../../db/recordRepository';
+import { putRecords } from '../../db/recordRepository';
 import { countUnsyncedRecords } from '../../db/syncQueueRepository';
 import { LAST_SYNCED_AT } from '../../db/syncRepository';
 
@@ -159,7 +159,7 @@ describe('the sync status in Settings', () => {
   });
 
   it('pushes a rejected record on Retry', async () => {
-    putRecord(device.store, buildEntry('rejected'), 'rejected');
+    putRecords(device.store, [buildEntry('rejected')], 'rejected');
     await renderApp(device);
     await pressButton('Settings');
     await waitForText('1 change couldn’t be synced');
