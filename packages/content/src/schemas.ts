@@ -8,7 +8,7 @@ const quoteIdSchema = z.string().regex(/^\d+\.\d+-[a-z]$/);
 const principleIdSchema = z.enum(['control', 'amor_fati', 'memento_mori']);
 export type PrincipleId = z.infer<typeof principleIdSchema>;
 
-export const manifestSchema = z.strictObject({
+const manifestSchema = z.strictObject({
   version: z.int().positive(),
   language: languageSchema,
 });
@@ -77,7 +77,7 @@ export const episodeSchema = z.strictObject({
 });
 export type Episode = z.infer<typeof episodeSchema>;
 
-export const promptsSchema = z.strictObject({
+const promptsSchema = z.strictObject({
   morning: z.array(textSchema).min(1),
   evening: z.array(textSchema).min(1),
 });
