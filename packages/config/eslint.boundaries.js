@@ -21,6 +21,12 @@ const nativeCapabilityImports = {
   message: 'Access native capabilities through an adapter in src/platform/.',
 };
 
+const adapterImports = {
+  regex: '/platform/',
+  allowTypeImports: true,
+  message: 'Take adapters from useDependencies(). Only an entry point constructs them.',
+};
+
 function restrictImports(files, patterns) {
   return {
     files,
@@ -35,9 +41,10 @@ const hermesPatterns = [devImports, nodeImports, barrelImports];
 export const boundaryConfigs = [
   restrictImports(['packages/{core,content}/src/**/*.ts'], [...hermesPatterns, frameworkImports]),
   restrictImports(['apps/api/src/**/*.ts'], [devImports]),
+  restrictImports(['apps/mobile/index.ts'], hermesPatterns),
   restrictImports(
-    ['apps/mobile/index.ts', 'apps/mobile/src/**/*.{ts,tsx}'],
-    [...hermesPatterns, sqlImports, nativeCapabilityImports],
+    ['apps/mobile/src/**/*.{ts,tsx}'],
+    [...hermesPatterns, sqlImports, nativeCapabilityImports, adapterImports],
   ),
   restrictImports(['apps/mobile/src/db/**/*.ts'], [...hermesPatterns, nativeCapabilityImports]),
   restrictImports(['apps/mobile/src/platform/**/*.{ts,tsx}'], hermesPatterns),
