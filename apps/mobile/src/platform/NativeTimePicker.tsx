@@ -1,6 +1,6 @@
 import { type TimeOfDay, toLocalDateTime, toTimeOfDay } from '@portico/core';
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { type ReactElement, useState } from 'react';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 
@@ -18,29 +18,30 @@ export interface TimePickerProps {
   onCancel: () => void;
 }
 
-/** Android's clock dialog, or iOS's wheel in a sheet. Both follow the device's 12/24-hour setting. */
-export function NativeTimePicker({
-  title,
-  initialTime,
-  onConfirm,
-  onCancel,
-}: TimePickerProps): ReactElement {
+/** The library's component is not used: it resets the dialog's selection on every render. */
+function AndroidTimePicker({ initialTime, onConfirm, onCancel }: TimePickerProps): null {
+  const { uses24HourClock } = useDependencies().deviceLocale;
+  const handleConfirm = useEffectEvent((date: Date) => onConfirm(toTimeOfDay(date)));
+  const handleCancel = useEffectEvent(onCancel);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      mode: 'time',
+      value: toLocalDateTime(TIME_REFERENCE_DATE, initialTime),
+      is24Hour: uses24HourClock,
+      onValueChange: (_event, date) => handleConfirm(date),
+      onDismiss: () => handleCancel(),
+    });
+  }, [initialTime, uses24HourClock]);
+  useEffect(() => () => void DateTimePickerAndroid.dismiss('time'), []);
+
+  return null;
+}
+
+function IosTimePicker({ title, initialTime, onConfirm, onCancel }: TimePickerProps): ReactElement {
   const { t } = useTranslation();
   const { isDark } = useAppTheme();
-  const { uses24HourClock } = useDependencies().deviceLocale;
   const [value, setValue] = useState(() => toLocalDateTime(TIME_REFERENCE_DATE, initialTime));
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        mode="time"
-        value={value}
-        is24Hour={uses24HourClock}
-        onValueChange={(_event, date) => onConfirm(toTimeOfDay(date))}
-        onDismiss={onCancel}
-      />
-    );
-  }
   return (
     <Sheet isVisible title={title} onClose={onCancel}>
       <DateTimePicker
@@ -55,5 +56,8 @@ export function NativeTimePicker({
     </Sheet>
   );
 }
+
+/** Android's clock dialog, or iOS's wheel in a sheet. Both follow the device's 12/24-hour setting. */
+export const NativeTimePicker = Platform.OS === 'android' ? AndroidTimePicker : IosTimePicker;
 
 const styles = StyleSheet.create({ wheel: { alignSelf: 'center' } });
