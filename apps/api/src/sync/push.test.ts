@@ -96,6 +96,16 @@ describe('an unacceptable push request', () => {
     expect(readError(response)).toEqual({ status: 400, code: 'invalid_request' });
   });
 
+  it('gets 409 and is not stored when its cursor precedes a restore', async () => {
+    const { server, session } = await setUpSession();
+    const { cursor } = await server.pullPage(session);
+    server.restoreDatabase(server.backUpDatabase());
+    const push = { deviceId: 'a', cursor, records: buildEntries(1) };
+    const response = await server.postJson('/sync', push, session);
+    expect(readError(response)).toEqual({ status: 409, code: 'cursor_invalid' });
+    expect(await server.pullAllRecords(session)).toEqual([]);
+  });
+
   it('gets 413 from its Content-Length before the body is sent', async () => {
     const { server, session } = await setUpSession();
     const headers = {

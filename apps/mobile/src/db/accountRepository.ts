@@ -4,8 +4,14 @@ import { defineDeviceValue, getDeviceValue, setDeviceValue } from './deviceValue
 import { ACCOUNT, type Account } from './identityRepository';
 import type { LocalStore } from './LocalStore';
 import { IS_ONBOARDED } from './settingsRepository';
-import { dequeueUnsyncedTombstones } from './syncQueueRepository';
-import { LAST_SYNCED_AT, queueFullSync, SYNC_DEVICE_ID } from './syncRepository';
+import { dequeueUnsyncedTombstones, markTombstonesUnsynced } from './syncQueueRepository';
+import {
+  HAS_SKIPPED_RECORDS,
+  LAST_SYNCED_AT,
+  queueFullSync,
+  SYNC_CURSOR,
+  SYNC_DEVICE_ID,
+} from './syncRepository';
 
 /** The account that the local records belong to. Unlike `ACCOUNT`, it outlasts a sign-out. */
 export const DATA_OWNER = defineDeviceValue<Account | null>('dataOwner', null);
@@ -29,6 +35,18 @@ export function findOwnerConflict(store: LocalStore, account: Account): OwnerCon
   return { kind, ownerEmail: owner.email };
 }
 
+function dequeueGuestTombstones(store: LocalStore): void {
+  // An imported record has a baseUpdatedAt even on a device that has never synced.
+  if (!getDeviceValue(store, DATA_OWNER)) {
+    markTombstonesUnsynced(store);
+  }
+  const tombstoneCount = dequeueUnsyncedTombstones(store);
+  // The pulls of an earlier session skipped these records while they were pending.
+  if (tombstoneCount > 0 && getDeviceValue(store, SYNC_CURSOR) !== null) {
+    setDeviceValue(store, HAS_SKIPPED_RECORDS, true);
+  }
+}
+
 /** Assigns the local records to `account`. Throws if they belong to another email. */
 export function saveSignIn(store: LocalStore, account: Account, deviceId: string): void {
   const conflict = findOwnerConflict(store, account);
@@ -36,9 +54,8 @@ export function saveSignIn(store: LocalStore, account: Account, deviceId: string
     throw new Error('The local records belong to another email and must be erased first');
   }
   store.runTransaction([], () => {
-    // While a tombstone was pending, the cursor can have passed the account's version of its record.
-    const hasSkippedRecords = dequeueUnsyncedTombstones(store) > 0;
-    if (conflict || hasSkippedRecords) {
+    dequeueGuestTombstones(store);
+    if (conflict) {
       queueFullSync(store);
     }
     setDeviceValue(store, ACCOUNT, account);

@@ -4,7 +4,7 @@ import {
   splitIntoPushBatches,
   type SyncRecord,
 } from '@portico/core';
-import { and, count, eq, getTableColumns, gt, isNull, sql } from 'drizzle-orm';
+import { and, count, eq, getTableColumns, gt, isNotNull, isNull, sql } from 'drizzle-orm';
 
 import { cacheStatements } from './database';
 import type { LocalStore } from './LocalStore';
@@ -22,10 +22,14 @@ interface PushBatch {
   lastRowId: number;
 }
 
+/** Matches no version. Unlike null, it does not mark a record as never synced. */
+const UNKNOWN_BASE_UPDATED_AT = 0;
+
 const { syncStatus, ...versionColumns } = getTableColumns(recordVersions);
 const rowId = sql<number>`rowid`;
 const hasStatus = eq(syncStatus, sql.placeholder('status'));
 const isPending = eq(syncStatus, 'pending');
+const isTombstone = eq(recordVersions.deleted, true);
 
 const getStatements = cacheStatements((database) => ({
   countVersions: database
@@ -45,10 +49,20 @@ const getStatements = cacheStatements((database) => ({
     .set({ syncStatus: 'pending' })
     .where(hasStatus)
     .prepare(),
+  invalidateBaseVersions: database
+    .update(recordVersions)
+    .set({ baseUpdatedAt: UNKNOWN_BASE_UPDATED_AT })
+    .where(isNotNull(recordVersions.baseUpdatedAt))
+    .prepare(),
+  markTombstonesUnsynced: database
+    .update(recordVersions)
+    .set({ baseUpdatedAt: null })
+    .where(isTombstone)
+    .prepare(),
   dequeueUnsyncedTombstones: database
     .update(recordVersions)
     .set({ syncStatus: 'local' })
-    .where(and(isPending, eq(recordVersions.deleted, true), isNull(recordVersions.baseUpdatedAt)))
+    .where(and(isPending, isTombstone, isNull(recordVersions.baseUpdatedAt)))
     .returning({ id: recordVersions.id })
     .prepare(),
 }));
@@ -84,6 +98,14 @@ export function queueRecordsWithStatus(store: LocalStore, status: SyncStatus): v
   store.runTransaction(['syncQueue'], () => {
     getStatements(store.database).queueVersions.run({ status });
   });
+}
+
+export function invalidateBaseVersions(store: LocalStore): void {
+  getStatements(store.database).invalidateBaseVersions.run();
+}
+
+export function markTombstonesUnsynced(store: LocalStore): void {
+  getStatements(store.database).markTombstonesUnsynced.run();
 }
 
 /**

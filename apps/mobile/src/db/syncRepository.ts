@@ -8,7 +8,7 @@ import {
   putRecordVersions,
   type RecordVersion,
 } from './recordRepository';
-import { queueRecordsWithStatus } from './syncQueueRepository';
+import { invalidateBaseVersions, queueRecordsWithStatus } from './syncQueueRepository';
 
 /**
  * New at each sign-in. The install id would not do: a system backup copies it to a second phone,
@@ -17,6 +17,9 @@ import { queueRecordsWithStatus } from './syncQueueRepository';
 export const SYNC_DEVICE_ID = defineDeviceValue('syncDeviceId', '');
 
 export const SYNC_CURSOR = defineDeviceValue<string | null>('syncCursor', null);
+
+/** True while the cursor can be past the account's version of a record with the status `local`. */
+export const HAS_SKIPPED_RECORDS = defineDeviceValue('hasSkippedRecords', false);
 
 /** Null until the first sync after a sign-in completes. */
 export const LAST_SYNCED_AT = defineDeviceValue<number | null>('lastSyncedAt', null);
@@ -93,9 +96,21 @@ export function applyPulledPage(store: LocalStore, { records, cursor }: PullResp
   });
 }
 
-/** Makes the next sync push every record and pull from the start. */
+/** Replaces `local` tombstones only, and leaves the cursor unchanged. */
+export function applySkippedRecords(store: LocalStore, records: readonly SyncRecord[]): void {
+  putServerRecords(
+    store,
+    records.filter(({ type, id }) => getRecordVersion(store, type, id)?.syncStatus === 'local'),
+  );
+}
+
+/**
+ * Makes the next sync push every record and pull from the start. The server has another history,
+ * in which a `baseUpdatedAt` of this device can match text that the device has never seen.
+ */
 export function queueFullSync(store: LocalStore): void {
   store.runTransaction([], () => {
+    invalidateBaseVersions(store);
     queueRecordsWithStatus(store, 'synced');
     queueRecordsWithStatus(store, 'rejected');
     setDeviceValue(store, SYNC_CURSOR, null);

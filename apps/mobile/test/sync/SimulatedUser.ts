@@ -4,12 +4,7 @@ import type { JournalDraft } from '@portico/core';
 
 import { commitJournalDraft, deleteJournalEntry } from '../../src/db/journalDraftRepository';
 import type { LocalStore } from '../../src/db/LocalStore';
-import {
-  deleteRecord,
-  getRecordData,
-  getRecordVersion,
-  saveRecord,
-} from '../../src/db/recordRepository';
+import { deleteRecord, getRecordData, saveRecord } from '../../src/db/recordRepository';
 import { buildJournalEntry } from '../builders/journalEntry';
 import { type EditAction, SHARED_ENTRY_IDS } from './simulationSteps';
 import { listEntries } from './storeContents';
@@ -20,9 +15,6 @@ const QUOTE_ID = '2.1-a';
 export class SimulatedUser {
   /** Every saved body, except those that were in an editor when it was saved or deleted. */
   readonly expectedBodies = new Set<string>();
-  /** Whether two edits of one entry had the same `updatedAt`. */
-  hasTimestampTie = false;
-  private readonly versionKeys = new Set<string>();
   private readonly openDrafts = new Map<LocalStore, JournalDraft>();
   private bodyCount = 0;
 
@@ -54,21 +46,13 @@ export class SimulatedUser {
     this.expectedBodies.delete(draft.values.body);
     this.expectedBodies.add(body);
     commitJournalDraft(store, { ...draft, values: { ...draft.values, body } }, installId);
-    this.trackVersion(store, draft.id);
   }
 
   private deleteEntry(store: LocalStore, installId: string, draft: JournalDraft): void {
     if (draft.baseText) {
       this.expectedBodies.delete(draft.baseText.body);
       deleteJournalEntry(store, draft, installId);
-      this.trackVersion(store, draft.id);
     }
-  }
-
-  private trackVersion(store: LocalStore, id: string): void {
-    const versionKey = `${id}:${getRecordVersion(store, 'journalEntry', id)?.updatedAt}`;
-    this.hasTimestampTie ||= this.versionKeys.has(versionKey);
-    this.versionKeys.add(versionKey);
   }
 }
 

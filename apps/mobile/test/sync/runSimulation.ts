@@ -35,7 +35,6 @@ interface Device extends SyncClient {
 interface SimulationResult {
   stores: LocalStore[];
   expectedBodies: string[];
-  hasTimestampTie: boolean;
 }
 
 /** Runs `steps` on devices that start as guests, then syncs them all without faults. */
@@ -113,6 +112,5 @@ export async function runSimulation(
   return {
     stores: devices.map(({ store }) => store),
     expectedBodies: [...user.expectedBodies],
-    hasTimestampTie: user.hasTimestampTie,
   };
 }

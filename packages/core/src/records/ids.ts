@@ -1,10 +1,12 @@
 import { v5 as createUuidV5 } from 'uuid';
 
 import type { CalendarDate } from '../dates';
-import type { DailyEntryType } from './journalEntry';
+import type { DailyEntryType, JournalText } from './journalEntry';
 
 // Part of the stored format: a different namespace or name layout would duplicate existing records.
 const ID_NAMESPACE = '8c2f6f0e-5b1d-4a57-9d43-71e0a6c3b9f2';
+
+const CHECKSUM_HEX_DIGIT_COUNT = 8;
 
 export const SETTINGS_RECORD_ID = 'settings';
 
@@ -20,8 +22,13 @@ export function deriveImportedEntryId(sourceId: string, partIndex: number): stri
   return deriveId('importedEntry', sourceId, partIndex);
 }
 
-export function deriveConflictCopyId(entryId: string, updatedAt: number, deviceId: string): string {
-  return deriveId('conflictCopy', entryId, updatedAt, deviceId);
+/** `origin` distinguishes the versions of `entryId` that have the same `updatedAt`. */
+export function deriveConflictCopyId(entryId: string, updatedAt: number, origin: string): string {
+  return deriveId('conflictCopy', entryId, updatedAt, origin);
+}
+
+export function deriveTextChecksum({ title, body }: JournalText): string {
+  return deriveId('journalText', title ?? '', body).slice(0, CHECKSUM_HEX_DIGIT_COUNT);
 }
 
 export function deriveImportedHabitId(sourceName: string): string {

@@ -1,4 +1,9 @@
-import { deriveConflictCopyId, type JournalEntryData, type LiveRecord } from '../records';
+import {
+  deriveConflictCopyId,
+  deriveTextChecksum,
+  type JournalEntryData,
+  type LiveRecord,
+} from '../records';
 
 interface LosingVersion {
   id: string;
@@ -11,9 +16,11 @@ export function createConflictCopy(
   loser: LosingVersion,
   loserDeviceId: string,
 ): LiveRecord<'journalEntry'> {
+  // After a server restore, one device can upload a second text with the same updatedAt.
+  const origin = `${loserDeviceId}:${deriveTextChecksum(loser.data)}`;
   return {
     type: 'journalEntry',
-    id: deriveConflictCopyId(loser.id, loser.updatedAt, loserDeviceId),
+    id: deriveConflictCopyId(loser.id, loser.updatedAt, origin),
     updatedAt: loser.updatedAt,
     baseUpdatedAt: null,
     deleted: false,

@@ -110,6 +110,13 @@ describe('conflict copies', () => {
     expect(mergeRecord(earlierEdit, tiedEdit).conflictCopy?.data.body).toBe('tied');
   });
 
+  it('gives different ids to the copies of two texts with one updatedAt and device', () => {
+    const otherText = { ...tiedEdit, deviceId: earlierEdit.deviceId };
+    expect(mergeRecord(laterEdit, otherText).conflictCopy?.id).not.toBe(
+      mergeRecord(laterEdit, earlierEdit).conflictCopy?.id,
+    );
+  });
+
   it('creates no copy when the edit started from the stored version', () => {
     expect(mergeRecord(earlierEdit, successor).conflictCopy).toBeNull();
   });
@@ -167,6 +174,11 @@ describe('a push whose response was lost', () => {
     expect(result).toMatchObject({ outcome: 'stale', conflictCopy: null });
   });
 
+  it('is not copied on retry with the device id of a later sign-in', () => {
+    const retry = { ...earlierEdit, deviceId: 'c' };
+    expect(mergeInOrder(earlierEdit, successor, retry).conflictCopy).toBeNull();
+  });
+
   it('is not confused with an edit that has the same updatedAt from another device', () => {
     expect(mergeInOrder(earlierEdit, successor, tiedEdit).conflictCopy?.data.body).toBe('tied');
   });
@@ -186,8 +198,11 @@ describe('an acknowledged version uploaded again to a restored server', () => {
 
   it('is not copied when a later acknowledged version replaced it on the server', () => {
     const stored = buildEntry('later', { deviceId: 'b', updatedAt: 30, baseUpdatedAt: 30 });
-    const replacedVersions = [{ deviceId: 'b', updatedAt: 20, baseUpdatedAt: null }];
-    expect(mergeRecord({ ...stored, replacedVersions }, acknowledged).conflictCopy).toBeNull();
+    expect(mergeInOrder(earlierEdit, stored, acknowledged).conflictCopy).toBeNull();
+  });
+
+  it('is copied when the stored edit started from another text with its updatedAt', () => {
+    expect(mergeInOrder(tiedEdit, successor, acknowledged).conflictCopy?.data.body).toBe('earlier');
   });
 
   it.each([10, null])('is copied when the stored edit has baseUpdatedAt %s', (baseUpdatedAt) => {

@@ -1,4 +1,9 @@
-import { hasSameJournalText, type LiveRecord, type SyncRecord } from '../records';
+import {
+  deriveTextChecksum,
+  hasSameJournalText,
+  type LiveRecord,
+  type SyncRecord,
+} from '../records';
 import { createConflictCopy } from './conflictCopy';
 
 const MAX_REPLACED_VERSION_COUNT = 200;
@@ -10,9 +15,10 @@ export interface DeviceRecord {
 }
 
 export interface ReplacedVersion {
-  deviceId: string;
   updatedAt: number;
   baseUpdatedAt: number | null;
+  /** Null for a tombstone. */
+  textChecksum: string | null;
 }
 
 export interface StoredRecord extends DeviceRecord {
@@ -62,7 +68,7 @@ function isSameVersion(first: SyncRecord, second: SyncRecord): boolean {
   );
 }
 
-/** False for an acknowledged or pulled version that is uploaded again after a server restore. */
+/** False for an imported version, and for a synced one that returns from a backup file. */
 function isEdited(version: Pick<SyncRecord, 'updatedAt' | 'baseUpdatedAt'>): boolean {
   return version.updatedAt !== version.baseUpdatedAt;
 }
@@ -74,36 +80,30 @@ function isStoredUnseen(stored: StoredRecord, incoming: DeviceRecord): boolean {
 }
 
 /** Returns whether `stored` was written without knowledge of `incoming`. */
-function isIncomingUnseen(stored: StoredRecord, { record, deviceId }: DeviceRecord): boolean {
-  // Two devices can produce the same updatedAt, so a retry must also match the device.
-  const isRetry = stored.replacedVersions?.some(
-    (version) => version.deviceId === deviceId && version.updatedAt === record.updatedAt,
+function isIncomingUnseen(stored: StoredRecord, { record }: DeviceRecord): boolean {
+  const { replacedVersions = [] } = stored;
+  const replacedVersion = replacedVersions.find(({ updatedAt }) => updatedAt === record.updatedAt);
+  if (replacedVersion) {
+    // Two devices can give different texts the same updatedAt.
+    return replacedVersion.textChecksum !== findTextChecksum(record);
+  }
+  const isBaseOfAnEdit = [...replacedVersions, stored.record].some(
+    (version) => isEdited(version) && version.baseUpdatedAt === record.updatedAt,
   );
-  return !isRetry && (isEdited(record) || !isKnownSuccessor(stored, record.updatedAt));
+  return isEdited(record) || !isBaseOfAnEdit;
 }
 
-/**
- * Returns whether `stored` is known to derive from the acknowledged version `updatedAt`. After a
- * restore it may not: the server can lose that version and then accept an independent one.
- */
-function isKnownSuccessor(
-  { record, replacedVersions = [] }: StoredRecord,
-  updatedAt: number,
-): boolean {
-  const wasReplaced = replacedVersions.some((version) => version.updatedAt === updatedAt);
-  const wasEdited = [...replacedVersions, record].some(
-    (version) => isEdited(version) && version.baseUpdatedAt === updatedAt,
-  );
-  return wasReplaced || wasEdited;
-}
-
-function appendReplacedVersion(stored: StoredRecord): ReplacedVersion[] {
-  const { record, deviceId, replacedVersions = [] } = stored;
+function appendReplacedVersion({ record, replacedVersions = [] }: StoredRecord): ReplacedVersion[] {
   if (record.type !== 'journalEntry') {
     return [];
   }
-  const version = { deviceId, updatedAt: record.updatedAt, baseUpdatedAt: record.baseUpdatedAt };
+  const { updatedAt, baseUpdatedAt } = record;
+  const version = { updatedAt, baseUpdatedAt, textChecksum: findTextChecksum(record) };
   return [...replacedVersions, version].slice(-MAX_REPLACED_VERSION_COUNT);
+}
+
+function findTextChecksum(record: SyncRecord): string | null {
+  return isLiveJournalEntry(record) ? deriveTextChecksum(record.data) : null;
 }
 
 function isLiveJournalEntry(record: SyncRecord): record is LiveRecord<'journalEntry'> {

@@ -13,12 +13,15 @@ const MAX_DEVICE_ID_LENGTH = 64;
 /** The body of `POST /sync` and `POST /auth/guest-merge`. */
 export interface PushRequest {
   deviceId: string;
+  /** The cursor of the last pull. If it is invalid, the server refuses the push. */
+  cursor?: string | null;
   records: SyncRecord[];
 }
 
 /** Leaves each record to `syncRecordSchema`, so that an invalid one does not fail its batch. */
 export const pushRequestSchema = z.object({
   deviceId: z.string().min(1).max(MAX_DEVICE_ID_LENGTH),
+  cursor: z.string().nullish(),
   records: z.array(z.unknown()).max(MAX_PUSH_RECORD_COUNT),
 });
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { buildEntry } from '../../../../api/test/recordBuilders';
 import { insertJournalEntry } from '../../../test/builders/journalEntry';
 import { syncClients } from '../../../test/sync/createSyncClient';
 import { runBeforeResponse } from '../../../test/sync/RequestInterceptor';
@@ -14,7 +15,7 @@ import {
 import { setUpClient, setUpClientPair, setUpSharedEntry } from '../../../test/sync/setUpClients';
 import { listEntries, listEntryBodies } from '../../../test/sync/storeContents';
 import type { LocalStore } from '../../db/LocalStore';
-import { deleteRecord } from '../../db/recordRepository';
+import { deleteRecord, putRecords } from '../../db/recordRepository';
 import { getSettings, updateSettings } from '../../db/settingsRepository';
 
 function insertMorningTombstone(store: LocalStore): void {
@@ -70,6 +71,21 @@ describe('a guest who signs in', () => {
     await guest.engine.syncRecords();
 
     expect(listEntries(guest.store)).toMatchObject([{ type: 'morning', body: 'account' }]);
+  });
+
+  it('does not push the tombstone of an imported record that the account also imported', async () => {
+    const { server, client } = await setUpClient();
+    const importedRecord = { ...buildEntry('imported'), updatedAt: 1, baseUpdatedAt: 1 };
+    putRecords(client.store, [importedRecord], 'pending');
+    await client.engine.syncRecords();
+    const guest = createGuestClient(server);
+    putRecords(guest.store, [importedRecord], 'pending');
+    deleteRecord(guest.store, 'journalEntry', importedRecord.id);
+
+    await signInClient(server, guest);
+    await guest.engine.syncRecords();
+
+    expect(await listAccountBodies(server)).toEqual(['imported']);
   });
 
   it('receives a record that an earlier session skipped because of such a tombstone', async () => {

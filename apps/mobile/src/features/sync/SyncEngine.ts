@@ -1,4 +1,4 @@
-import type { SyncRecord } from '@portico/core';
+import type { PullResponse, SyncRecord } from '@portico/core';
 import { createStore } from 'zustand/vanilla';
 
 import { ApiError } from '../../api/ApiError';
@@ -11,6 +11,8 @@ import {
   applyConflictWinners,
   applyPulledPage,
   applyPushResults,
+  applySkippedRecords,
+  HAS_SKIPPED_RECORDS,
   LAST_SYNCED_AT,
   type LostConflict,
   queueFullSync,
@@ -73,7 +75,7 @@ export class SyncEngine {
   }
 
   private async exchangeRecords(session: ApiSession): Promise<void> {
-    // Only a cursor reveals that a restore lost acknowledged records, so one precedes every push.
+    // Only a cursor reveals that a restore lost acknowledged records, so every push carries one.
     if (getDeviceValue(this.store, SYNC_CURSOR) === null) {
       await this.pullChanges(session);
     }
@@ -81,6 +83,9 @@ export class SyncEngine {
     await this.pullChanges(session, lostConflicts);
     // Losing text is replaced only once its conflict copy is pulled, so a restore cannot erase it.
     applyConflictWinners(this.store, lostConflicts);
+    if (getDeviceValue(this.store, HAS_SKIPPED_RECORDS)) {
+      await this.pullSkippedRecords(session);
+    }
   }
 
   /** Makes one pass over the queue, so a record that changes continually cannot delay the pull. */
@@ -88,19 +93,21 @@ export class SyncEngine {
     const { store } = this;
     const path = getDeviceValue(store, LAST_SYNCED_AT) === null ? '/auth/guest-merge' : '/sync';
     const deviceId = getDeviceValue(store, SYNC_DEVICE_ID);
+    const cursor = getDeviceValue(store, SYNC_CURSOR);
     const lostConflicts: LostConflict[] = [];
     let recordCount = 0;
     let batch = readPushBatch(store);
     while (batch) {
-      const results = await sendPushBatch(session, path, { deviceId, records: batch.records });
-      lostConflicts.push(...applyPushResults(store, batch.records, results));
+      const { records, lastRowId } = batch;
+      const results = await sendPushBatch(session, path, { deviceId, cursor, records });
+      lostConflicts.push(...applyPushResults(store, records, results));
       const invalidResults = results.filter(({ status }) => status === 'invalid');
       if (invalidResults.length > 0) {
         logWarning('Rejected records were removed from the sync queue', invalidResults);
       }
-      recordCount += batch.records.length;
+      recordCount += records.length;
       this.progressStore.setState({ phase: 'push', recordCount });
-      batch = readPushBatch(store, batch.lastRowId);
+      batch = readPushBatch(store, lastRowId);
     }
     return lostConflicts;
   }
@@ -128,5 +135,15 @@ export class SyncEngine {
       this.progressStore.setState({ phase: 'pull', recordCount });
       hasMore = page.hasMore;
     }
+  }
+
+  /** Reads the account from the start. Resetting the stored cursor instead could hide a restore. */
+  private async pullSkippedRecords(session: ApiSession): Promise<void> {
+    let page: PullResponse | undefined;
+    do {
+      page = await pullPage(session, page?.cursor ?? null);
+      applySkippedRecords(this.store, page.records);
+    } while (page.hasMore);
+    setDeviceValue(this.store, HAS_SKIPPED_RECORDS, false);
   }
 }

@@ -9,12 +9,14 @@ import { logWarning } from '../../logger';
 const RETRYABLE_CLIENT_ERROR_STATUSES = [401, 408, 429];
 const PAYLOAD_TOO_LARGE_STATUS = 413;
 
-function isPermanentFailure({ status }: ApiError): boolean {
+function isPermanentFailure(error: ApiError): boolean {
+  const { status } = error;
   return (
     status !== null &&
     status >= 400 &&
     status < 500 &&
-    !RETRYABLE_CLIENT_ERROR_STATUSES.includes(status)
+    !RETRYABLE_CLIENT_ERROR_STATUSES.includes(status) &&
+    !error.hasCode('cursor_invalid')
   );
 }
 
@@ -22,10 +24,11 @@ function isPermanentFailure({ status }: ApiError): boolean {
 export async function sendPushBatch(
   session: ApiSession,
   path: PushPath,
-  { deviceId, records }: PushRequest,
+  request: PushRequest,
 ): Promise<PushResult[]> {
+  const { records } = request;
   try {
-    return await pushRecords(session, path, { deviceId, records });
+    return await pushRecords(session, path, request);
   } catch (error) {
     // An error with another path is from the token refresh, and says nothing about the records.
     if (!(error instanceof ApiError && error.path === path && isPermanentFailure(error))) {
@@ -35,7 +38,7 @@ export async function sendPushBatch(
     if (error.status === PAYLOAD_TOO_LARGE_STATUS && records.length > 1) {
       const results: PushResult[] = [];
       for (const half of chunk(records, Math.ceil(records.length / 2))) {
-        results.push(...(await sendPushBatch(session, path, { deviceId, records: half })));
+        results.push(...(await sendPushBatch(session, path, { ...request, records: half })));
       }
       return results;
     }

@@ -40,11 +40,9 @@ describe('three-device simulation', { timeout: PARAMETERS.numRuns * TIMEOUT_PER_
 
       await fc.assert(
         fc.asyncProperty(buildStepsArbitrary(options), async (steps) => {
-          const { stores, expectedBodies, hasTimestampTie } = await runSimulation(server, steps);
+          const { stores, expectedBodies } = await runSimulation(server, steps);
 
           expectConvergence(stores);
-          // baseUpdatedAt cannot tell tied versions apart, and a restored server can accept both.
-          fc.pre(!(options.hasRestores && hasTimestampTie));
           expect(difference(expectedBodies, stores.flatMap(listEntryBodies))).toEqual([]);
         }),
         PARAMETERS,

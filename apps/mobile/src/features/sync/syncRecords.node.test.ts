@@ -1,17 +1,22 @@
-import { deriveCheckInId, MAX_JOURNAL_BODY_LENGTH, RECORD_TYPES } from '@portico/core';
+import { MAX_JOURNAL_BODY_LENGTH, RECORD_TYPES } from '@portico/core';
 import times from 'lodash/times';
 import { describe, expect, it, vi } from 'vitest';
 
 import { buildRecordOfEachType } from '../../../../api/test/recordBuilders';
-import { insertCheckIn, insertHabit } from '../../../test/builders/habit';
+import {
+  completeBackfill,
+  insertCheckIn,
+  insertHabit,
+  listMissedDates,
+} from '../../../test/builders/habit';
 import { insertJournalEntry } from '../../../test/builders/journalEntry';
 import { syncClients } from '../../../test/sync/createSyncClient';
 import { deliverRequest, dropRequest } from '../../../test/sync/RequestInterceptor';
 import { setUpClient, setUpClientPair } from '../../../test/sync/setUpClients';
 import { listEntryBodies, listLiveRecords } from '../../../test/sync/storeContents';
+import { isCheckInDone } from '../../db/checkInRepository';
 import type { LocalStore } from '../../db/LocalStore';
-import { deleteRecord, getRecordData, putRecords } from '../../db/recordRepository';
-import { checkIns } from '../../db/schema/habits';
+import { deleteRecord, putRecords } from '../../db/recordRepository';
 import type { SyncProgress } from './SyncEngine';
 
 function insertRecordOfEachType(store: LocalStore): void {
@@ -44,18 +49,18 @@ describe('syncRecords', () => {
   it('replaces a later missed check-in with the done check-in of another device', async () => {
     const { first, second } = await setUpClientPair();
     const date = '2027-01-08';
-    const habitId = insertHabit(first.store);
-    const id = deriveCheckInId(habitId, date);
+    const habitId = insertHabit(first.store, { fromDate: date });
+    await syncClients(first, second);
     insertCheckIn(first.store, habitId, date);
-    second.store.database
-      .insert(checkIns)
-      .values({ id, habitId, date, state: 'missed', updatedAt: Date.now() + 60_000 })
-      .run();
+    completeBackfill(second.store, '2027-01-09');
+    expect(listMissedDates(second.store)).toEqual([date]);
 
     await syncClients(second, first);
 
-    expect(getRecordData(first.store, 'checkIn', id)?.state).toBe('done');
-    expect(getRecordData(second.store, 'checkIn', id)?.state).toBe('done');
+    for (const { store } of [first, second]) {
+      expect(isCheckInDone(store, { habitId, date })).toBe(true);
+      expect(listMissedDates(store)).toEqual([]);
+    }
   });
 
   it('transfers 500 entries of 20,000 multi-byte characters', async () => {
