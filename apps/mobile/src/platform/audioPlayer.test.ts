@@ -11,13 +11,14 @@ describe('createExpoAudioPlayer', () => {
   let nativePlayer: MockVideoPlayer;
   let player: AudioPlayer;
   let events: AudioEvent[];
+  let unsubscribe: () => void;
 
   beforeEach(() => {
     nativePlayer = new MockVideoPlayer();
     createVideoPlayer.mockReset().mockReturnValue(nativePlayer);
     player = createExpoAudioPlayer();
     events = [];
-    player.subscribeToEvents((event) => events.push(event));
+    unsubscribe = player.subscribeToEvents((event) => events.push(event));
   });
 
   async function startPlayback(positionSec = 0): Promise<void> {
@@ -183,5 +184,31 @@ describe('createExpoAudioPlayer', () => {
       showNowPlayingNotification: false,
       timeUpdateEventInterval: 0,
     });
+  });
+
+  it('releases the native player when the last listener unsubscribes', async () => {
+    await startPlayback();
+
+    unsubscribe();
+
+    expect(nativePlayer.release).toHaveBeenCalledTimes(1);
+  });
+
+  it('creates a new native player for a source after the release', async () => {
+    await startPlayback();
+    unsubscribe();
+
+    await startPlayback();
+
+    expect(createVideoPlayer).toHaveBeenCalledTimes(2);
+  });
+
+  it('does not start a player that was released while it loaded', async () => {
+    player.playSource(SOURCE, 0);
+    unsubscribe();
+
+    await nativePlayer.completeReplacement();
+
+    expect(nativePlayer.playing).toBe(false);
   });
 });

@@ -30,7 +30,7 @@ export interface AudioPlayer {
   seekToPosition: (positionSec: number) => void;
   /** Applies to later sources too, and does not start a paused player. */
   setRate: (rate: number) => void;
-  /** Returns an unsubscriber. */
+  /** Returns an unsubscriber. Removing the last listener can stop playback. */
   subscribeToEvents: (listener: AudioEventListener) => () => void;
 }
 
@@ -86,7 +86,12 @@ class ExpoAudioPlayer implements AudioPlayer {
 
   subscribeToEvents(listener: AudioEventListener): () => void {
     this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
+    return () => {
+      this.listeners.delete(listener);
+      if (this.listeners.size === 0) {
+        this.releasePlayer();
+      }
+    };
   }
 
   private createPlayer(): VideoPlayer {
@@ -108,6 +113,17 @@ class ExpoAudioPlayer implements AudioPlayer {
     player.addListener('timeUpdate', ({ currentTime }) => this.handleTimeUpdate(currentTime));
     player.addListener('playToEnd', () => this.emitEvent({ type: 'ended' }));
     return player;
+  }
+
+  /**
+   * Removing the app from Android's recent apps unmounts it and ends the player's media session, but
+   * the process can survive. Only a new player gets a session, which background playback requires.
+   */
+  private releasePlayer(): void {
+    this.loadId += 1;
+    this.loadedPlayer = null;
+    this.player?.release();
+    this.player = null;
   }
 
   /** `replaceAsync` also resolves when a later call supersedes it, which `loadId` detects. */

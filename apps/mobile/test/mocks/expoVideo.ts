@@ -5,6 +5,7 @@ export class MockVideoPlayer extends EventEmitter {
   source: unknown = null;
   currentTime = 0;
   playing = false;
+  readonly release = jest.fn();
   private rate = 1;
   private readonly pendingReplacements: (() => void)[] = [];
 
