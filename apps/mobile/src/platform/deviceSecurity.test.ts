@@ -1,5 +1,9 @@
 import { authenticateAsync, getEnrolledLevelAsync, SecurityLevel } from 'expo-local-authentication';
-import { enableAppSwitcherProtectionAsync, preventScreenCaptureAsync } from 'expo-screen-capture';
+import {
+  allowScreenCaptureAsync,
+  enableAppSwitcherProtectionAsync,
+  preventScreenCaptureAsync,
+} from 'expo-screen-capture';
 import { Platform } from 'react-native';
 
 import { createExpoDeviceSecurity } from './deviceSecurity';
@@ -12,6 +16,8 @@ jest.mock('expo-local-authentication', () => ({
 jest.mock('expo-screen-capture');
 
 const deviceSecurity = createExpoDeviceSecurity();
+
+beforeEach(() => jest.resetAllMocks());
 
 describe('Expo device security', () => {
   it('returns unavailable on a device without a passcode', async () => {
@@ -40,4 +46,20 @@ describe('Expo device security', () => {
       Platform.OS === 'ios' ? enableAppSwitcherProtectionAsync : preventScreenCaptureAsync,
     ).toHaveBeenCalledTimes(1);
   });
+
+  if (Platform.OS === 'android') {
+    it('clears the state of a previous activity before it prevents screen capture', async () => {
+      await deviceSecurity.setSwitcherProtection(true);
+
+      const [allowOrder = Infinity] = jest.mocked(allowScreenCaptureAsync).mock.invocationCallOrder;
+      const [preventOrder] = jest.mocked(preventScreenCaptureAsync).mock.invocationCallOrder;
+      expect(preventOrder).toBeGreaterThan(allowOrder);
+    });
+
+    it('does not prevent screen capture when the protection is disabled', async () => {
+      await deviceSecurity.setSwitcherProtection(false);
+
+      expect(preventScreenCaptureAsync).not.toHaveBeenCalled();
+    });
+  }
 });

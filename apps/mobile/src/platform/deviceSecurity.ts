@@ -32,14 +32,22 @@ async function authenticateUser(promptMessage: string): Promise<AuthenticationOu
     : 'failed';
 }
 
+/** Android takes its snapshot before JavaScript can react. FLAG_SECURE also blocks screenshots. */
+async function setSecureFlag(isEnabled: boolean): Promise<void> {
+  // The library ignores a repeated prevent call, although a recreated activity has lost the flag.
+  await allowScreenCaptureAsync();
+  if (isEnabled) {
+    await preventScreenCaptureAsync();
+  }
+}
+
 function setSwitcherProtection(isEnabled: boolean): Promise<void> {
   if (Platform.OS === 'ios') {
     return isEnabled
       ? enableAppSwitcherProtectionAsync(MAX_BLUR_INTENSITY)
       : disableAppSwitcherProtectionAsync();
   }
-  // Android takes its snapshot before JavaScript can react. FLAG_SECURE also blocks screenshots.
-  return isEnabled ? preventScreenCaptureAsync() : allowScreenCaptureAsync();
+  return setSecureFlag(isEnabled);
 }
 
 export function createExpoDeviceSecurity(): DeviceSecurity {
