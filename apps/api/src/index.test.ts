@@ -10,7 +10,10 @@ import { type ApiClient, buildAuthHeaders, createApiClient } from '../test/apiCl
 import { createTemporaryDirectory } from '../test/createTemporaryDirectory';
 import { buildEntry } from '../test/recordBuilders';
 import { type ServerProcess, startServerProcess } from '../test/serverProcess';
-import type { Environment } from './config';
+import { markUserDeleted } from './account/users';
+import { type Environment, parseDatabasePath } from './config';
+import { openDatabase } from './db/database';
+import { records } from './db/schema';
 
 let inbox: SmtpInbox;
 let environment: Environment;
@@ -48,6 +51,20 @@ describe('the production entry point', () => {
     await server.pushRecords(session, [entry]);
     await server.stopProcess('SIGKILL');
     expect(await (await startServer()).pullAllRecords(session)).toEqual([entry]);
+  });
+
+  it('completes an account deletion that SIGKILL interrupted', async () => {
+    const server = await startServer();
+    const session = await server.signIn(TEST_ACCOUNT_EMAIL);
+    await server.pushRecords(session, [buildEntry('text')]);
+    await server.stopProcess('SIGKILL');
+    const database = openDatabase(parseDatabasePath(environment));
+    onTestFinished(() => void database.$client.close());
+    markUserDeleted(database, session.userId);
+
+    await startServer();
+
+    expect(database.select().from(records).all()).toEqual([]);
   });
 
   it('finishes an active push after SIGTERM and exits with 0', async () => {

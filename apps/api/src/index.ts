@@ -1,5 +1,6 @@
 import { pino } from 'pino';
 
+import { purgeDeletedUsers } from './account/users';
 import { createApp } from './app';
 import { parseConfig } from './config';
 import { createDependencies } from './dependencies';
@@ -11,6 +12,9 @@ runMain(async () => {
   const config = parseConfig(process.env);
   const logger = pino();
   const dependencies = createDependencies(config, logger);
+  await purgeDeletedUsers(dependencies.database).catch((error: unknown) =>
+    logger.error({ err: error }, 'Purging deleted accounts failed'),
+  );
   const server = await startHttpServer(createApp(dependencies).fetch, config);
   logger.info({ url: server.url }, 'Server listening');
 

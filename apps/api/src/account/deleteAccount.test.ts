@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { readDatabaseFiles } from '../../test/readDatabaseFiles';
-import { buildEntry } from '../../test/recordBuilders';
+import { buildEntries, buildEntry } from '../../test/recordBuilders';
 import { EMAIL, setUpSession } from '../../test/setUpTestServer';
 
 const entry = buildEntry('A private reflection');
@@ -28,6 +28,14 @@ describe('DELETE /account', () => {
     const { server, session } = await setUpSession();
     await server.deleteAccount(session);
     expect((await server.signIn(EMAIL)).userId).not.toBe(session.userId);
+  });
+
+  it('removes an account that needs several batches', async () => {
+    const { server, session } = await setUpSession();
+    await server.pushRecords(session, buildEntries(500));
+    await server.pushRecords(session, buildEntries(500));
+    await server.deleteAccount(session);
+    expect(readDatabaseFiles(server).includes(session.userId)).toBe(false);
   });
 
   it('keeps the records of other accounts', async () => {

@@ -2,11 +2,13 @@ import { Hono } from 'hono';
 
 import { authenticateRequest } from '../auth/authenticateRequest';
 import type { Dependencies } from '../dependencies';
-import { deleteUser } from './users';
+import { markUserDeleted, purgeDeletedUsers } from './users';
 
 export function createDeleteAccountRoute(dependencies: Dependencies): Hono {
-  return new Hono().delete('/account', (context) => {
-    deleteUser(dependencies.database, authenticateRequest(context, dependencies));
+  const { database } = dependencies;
+  return new Hono().delete('/account', async (context) => {
+    markUserDeleted(database, authenticateRequest(context, dependencies));
+    await purgeDeletedUsers(database);
     return context.body(null, 204);
   });
 }

@@ -15,7 +15,8 @@ export const databaseIdentity = sqliteTable('database_identity', {
 
 export const users = sqliteTable('users', {
   id: text('id').primaryKey(),
-  email: text('email').notNull().unique(),
+  /** Null from the deletion of the account until its rows are purged. */
+  email: text('email').unique(),
   createdAt: integer('created_at').notNull(),
 });
 

@@ -42,7 +42,7 @@ CREATE TABLE `sign_in_codes` (
 CREATE INDEX `sign_in_codes_sent_at` ON `sign_in_codes` (`sent_at`);--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` text PRIMARY KEY NOT NULL,
-	`email` text NOT NULL,
+	`email` text,
 	`created_at` integer NOT NULL
 );
 --> statement-breakpoint
