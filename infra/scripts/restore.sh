@@ -11,6 +11,8 @@ if [ ! -r "$backup_path" ]; then
   exit 1
 fi
 
+# A refused backup leaves the database unchanged, so the server also restarts after a failure.
+trap 'docker compose up --detach api' EXIT
 docker compose stop api
 # The file is passed on stdin, so that the container's user owns the copy.
 docker compose run --rm -T api sh -ec '
@@ -18,4 +20,3 @@ docker compose run --rm -T api sh -ec '
   cat > /backups/upload.sqlite
   node --require tsx/cjs apps/api/src/backup/cli.ts restore /backups/upload.sqlite
 ' < "$backup_path"
-docker compose up --detach api
