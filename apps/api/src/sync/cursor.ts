@@ -15,7 +15,7 @@ export function parseCursor(cursor: string, scope: CursorScope, lastSequence: nu
   const sequence = Number(cursor.slice(cursor.lastIndexOf('.') + 1));
   const isInRange = sequence >= 0 && sequence <= lastSequence;
   if (!isInRange || cursor !== formatCursor(scope, sequence)) {
-    throw new ApiError('cursor_invalid', 'since is not a cursor of this account and database');
+    throw new ApiError('cursor_invalid', 'The cursor does not belong to this account and database');
   }
   return sequence;
 }
