@@ -49,6 +49,19 @@ describe('setCheckIn', () => {
     expect(setCheckIn(store, { habitId, date: '2027-01-07', isDone: true }, TODAY)).toBe(false);
   });
 
+  it('refuses a paused date', () => {
+    const pausedId = insertHabit(store, { schedules: [{ fromDate: TODAY, days: [] }] });
+
+    expect(setCheckIn(store, { habitId: pausedId, date: TODAY, isDone: true }, TODAY)).toBe(false);
+  });
+
+  it('accepts an undo on a date that is no longer scheduled', () => {
+    const mondayId = insertHabit(store, { days: [1] });
+    insertCheckIn(store, mondayId, TODAY);
+
+    expect(setCheckIn(store, { habitId: mondayId, date: TODAY, isDone: false }, TODAY)).toBe(true);
+  });
+
   it('refuses a deleted habit', () => {
     deleteHabit(store, habitId);
 

@@ -1,17 +1,17 @@
-import { type CalendarDate, deriveCheckInId, isCheckInAllowed } from '@portico/core';
-import { and, between, eq, sql } from 'drizzle-orm';
+import {
+  type CalendarDate,
+  type CheckInKey,
+  deriveCheckInId,
+  isCheckInAllowed,
+} from '@portico/core';
+import { and, between, eq, max, sql } from 'drizzle-orm';
 
 import { cacheStatements } from './database';
 import type { LocalStore } from './LocalStore';
 import { deleteRecord, getRecordData, saveRecord } from './recordRepository';
 import { checkIns } from './schema/habits';
 
-interface CheckInKey {
-  habitId: string;
-  date: CalendarDate;
-}
-
-export interface CheckInChange extends CheckInKey {
+interface CheckInChange extends CheckInKey {
   isDone: boolean;
 }
 
@@ -41,9 +41,18 @@ export function isCheckInDone(store: LocalStore, { habitId, date }: CheckInKey):
   return getRecordData(store, 'checkIn', deriveCheckInId(habitId, date))?.state === 'done';
 }
 
+export function findLastDoneDate(store: LocalStore, habitId: string): CalendarDate | null {
+  const row = store.database
+    .select({ date: max(checkIns.date) })
+    .from(checkIns)
+    .where(and(eq(checkIns.habitId, habitId), eq(checkIns.state, 'done')))
+    .get();
+  return row?.date ?? null;
+}
+
 /**
- * Records or undoes a check-in. Returns false and writes nothing if the habit does not exist, or
- * if `date` precedes the habit or is outside the check-in window that ends on `today`.
+ * Records or undoes a check-in. Returns false and writes nothing if the habit does not exist, if
+ * `date` is outside the window that ends on `today`, or for a check-in on an unscheduled date.
  */
 export function setCheckIn(
   store: LocalStore,
@@ -51,7 +60,7 @@ export function setCheckIn(
   today: CalendarDate,
 ): boolean {
   const habit = getRecordData(store, 'habit', habitId);
-  if (!habit || !isCheckInAllowed(habit.schedules, date, today)) {
+  if (!habit || !isCheckInAllowed(habit.schedules, { date, isDone }, today)) {
     return false;
   }
   const id = deriveCheckInId(habitId, date);

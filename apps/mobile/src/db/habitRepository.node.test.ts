@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { type HabitFormValues, syncRecordSchema } from '@portico/core';
 import times from 'lodash/times';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 
 import { insertCheckIn, insertHabit } from '../../test/builders/habit';
 import { createTestStore } from '../../test/database';
@@ -63,6 +63,44 @@ describe('saveHabit', () => {
     saveHabit(store, id, values);
 
     expect(getHabit(store, id)).toMatchObject(values);
+  });
+});
+
+describe('saveHabit with the device date before the start of the habit', () => {
+  const schedules = [
+    { fromDate: '2027-01-01', days: [3, 5] },
+    { fromDate: '2027-01-02', days: [] },
+    { fromDate: '2027-01-07', days: [3, 5] },
+  ];
+  let id: string;
+
+  beforeEach(() => {
+    id = insertHabit(store, { days: [3, 5], schedules });
+    vi.useFakeTimers({ now: new Date('2020-01-01T12:00') });
+  });
+
+  afterEach(() => {
+    vi.useRealTimers();
+  });
+
+  it('keeps the start date and the earlier schedules', () => {
+    saveHabit(store, id, values);
+
+    expect(getHabit(store, id)?.schedules).toEqual([
+      ...schedules.slice(0, -1),
+      { fromDate: '2027-01-07', days: values.days },
+    ]);
+  });
+
+  it('starts the new days after the last check-in', () => {
+    insertCheckIn(store, id, '2027-01-08');
+
+    saveHabit(store, id, values);
+
+    expect(getHabit(store, id)?.schedules).toEqual([
+      ...schedules,
+      { fromDate: '2027-01-09', days: values.days },
+    ]);
   });
 });
 

@@ -1,6 +1,8 @@
 import {
   applyHabitChanges,
+  type CalendarDate,
   createHabitData,
+  getHabitStartDate,
   type Habit,
   type HabitChanges,
   type HabitData,
@@ -10,7 +12,7 @@ import {
 } from '@portico/core';
 import { getTableColumns } from 'drizzle-orm';
 
-import { isCheckInDone } from './checkInRepository';
+import { findLastDoneDate, isCheckInDone } from './checkInRepository';
 import { cacheStatements } from './database';
 import type { LocalStore } from './LocalStore';
 import { deleteRecord, getRecordData, saveRecord } from './recordRepository';
@@ -40,8 +42,23 @@ function isActiveLimitReached(store: LocalStore): boolean {
   return listHabits(store).filter((habit) => !habit.archived).length >= MAX_ACTIVE_HABIT_COUNT;
 }
 
+/**
+ * Returns the device's date. If that precedes the habit's start, the clock is behind and a schedule
+ * change would replace the whole history, so the latest date of that history is returned instead.
+ */
+function resolveEditDate(store: LocalStore, id: string, { schedules }: HabitData): CalendarDate {
+  const deviceDate = toCalendarDate(Date.now());
+  if (deviceDate >= getHabitStartDate(schedules)) {
+    return deviceDate;
+  }
+  return schedules.reduce(
+    (latestDate, { fromDate }) => (fromDate > latestDate ? fromDate : latestDate),
+    findLastDoneDate(store, id) ?? deviceDate,
+  );
+}
+
 function updateHabit(store: LocalStore, id: string, data: HabitData, changes: HabitChanges): void {
-  const today = toCalendarDate(Date.now());
+  const today = resolveEditDate(store, id, data);
   const isTodayDone = isCheckInDone(store, { habitId: id, date: today });
   saveRecord(store, 'habit', id, applyHabitChanges(data, changes, { today, isTodayDone }));
 }

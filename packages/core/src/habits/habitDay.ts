@@ -50,7 +50,7 @@ export function countHabitDays(days: HabitDay[]): { doneCount: number; totalCoun
 export function isHabitDayEditable(habit: HabitData, day: HabitDay, today: CalendarDate): boolean {
   return (
     isHabitDayTracked(day) &&
-    isCheckInAllowed(habit.schedules, day.date, today) &&
+    isCheckInAllowed(habit.schedules, { date: day.date, isDone: day.status !== 'done' }, today) &&
     !(habit.archived && day.date === today)
   );
 }

@@ -16,7 +16,6 @@ import { DaysField } from './components/DaysField';
 import { NameField } from './components/NameField';
 import { ReminderFields } from './components/ReminderFields';
 import { useHabitEditor } from './hooks/useHabitEditor';
-import { useHabitQuery } from './hooks/useHabitQuery';
 import { getNewHabitValues } from './starterHabits';
 
 export function HabitEditorScreen({ route }: RouteProps<'HabitEditor'>): ReactElement {
@@ -24,8 +23,7 @@ export function HabitEditorScreen({ route }: RouteProps<'HabitEditor'>): ReactEl
   const { createId } = useDependencies();
   // One id for the life of the screen, so that a second tap on Save creates no second habit.
   const [habitId] = useState(() => route.params.habitId ?? createId());
-  const initialValues = useHabitQuery(habitId) ?? getNewHabitValues(t, route.params.starterId);
-  const editor = useHabitEditor(habitId, initialValues);
+  const editor = useHabitEditor(habitId, getNewHabitValues(t, route.params.starterId));
   const isNewHabit = route.params.habitId === undefined;
   return (
     <StackScreen

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { habitFormSchema, type HabitFormValues, MAX_ACTIVE_HABIT_COUNT } from '@portico/core';
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import pick from 'lodash/pick';
 import { useEffect, useState } from 'react';
 import { type Control, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,6 +11,7 @@ import { type HabitWriteResult, saveHabit } from '../../../db/habitRepository';
 import { useStoreMutation } from '../../../hooks/useStoreMutation';
 import { useStackNavigation } from '../../../navigation/routes';
 import { useRequestNotificationPermission } from '../../reminders/hooks/useRequestNotificationPermission';
+import { useHabitQuery } from './useHabitQuery';
 
 interface HabitEditor {
   control: Control<HabitFormValues>;
@@ -22,17 +24,22 @@ interface HabitEditor {
   cancelDiscard: () => void;
 }
 
-export function useHabitEditor(
-  habitId: string,
-  { name, days, reminderTime, followUpTime }: HabitFormValues,
-): HabitEditor {
+/** `newHabitValues` fill the form if `habitId` is not stored. */
+export function useHabitEditor(habitId: string, newHabitValues: HabitFormValues): HabitEditor {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const requestNotificationPermission = useRequestNotificationPermission();
   const [saveResult, setSaveResult] = useState<HabitWriteResult | null>(null);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+  const habit = useHabitQuery(habitId);
+  const storedValues = habit
+    ? pick(habit, 'name', 'days', 'reminderTime', 'followUpTime')
+    : undefined;
   const { control, formState, handleSubmit } = useForm({
-    defaultValues: { name, days, reminderTime, followUpTime },
+    defaultValues: storedValues ?? newHabitValues,
+    // A sync pull updates the fields that the user has not edited, so that Save does not revert it.
+    values: storedValues,
+    resetOptions: { keepDirtyValues: true },
     resolver: zodResolver(habitFormSchema),
   });
   const isSaved = saveResult === 'saved';
