@@ -1,1 +1,2 @@
+export * from './eveningReminderDate';
 export * from './planReminders';

@@ -5,19 +5,12 @@ import {
   toCalendarDate,
   toLocalDateTime,
 } from '../dates';
-import { type Habit, isHabitScheduledOn } from '../habits';
-import {
-  type CheckInData,
-  DAILY_ENTRY_TYPES,
-  type DailyEntryType,
-  type SettingsData,
-} from '../records';
+import { type CheckInKey, type Habit, isHabitScheduledOn } from '../habits';
+import { DAILY_ENTRY_TYPES, type DailyEntryType, type SettingsData } from '../records';
 
 // Bounds a sparse schedule, which would otherwise fill the platform's limit with years of alarms.
 const MAX_PLANNED_DAY_COUNT = 180;
 const HABIT_REMINDER_KINDS = ['habit', 'followUp'] as const;
-
-type CheckInKey = Pick<CheckInData, 'habitId' | 'date'>;
 
 interface DailyReminder {
   kind: DailyEntryType;
@@ -77,6 +70,22 @@ function listRemindersOn(date: CalendarDate, habits: readonly Habit[]): HabitRem
     .sort((first, second) => Number(first.time > second.time) - Number(first.time < second.time));
 }
 
+function hasTimePassed({ date, time }: HabitReminder, now: number): boolean {
+  return toLocalDateTime(date, time).getTime() <= now;
+}
+
+/** Returns today's habit reminders whose time has passed without a check-in. */
+export function listOverdueReminders({
+  habits,
+  doneCheckIns,
+  now,
+}: ReminderPlanInput): PlannedReminder[] {
+  const fulfilledIds = new Set(listFulfilledReminderIds(doneCheckIns));
+  return listRemindersOn(toCalendarDate(now), habits).filter(
+    (reminder) => hasTimePassed(reminder, now) && !fulfilledIds.has(reminder.id),
+  );
+}
+
 function listUpcomingReminders(
   { habits, doneCheckIns, now }: ReminderPlanInput,
   maxCount: number,
@@ -87,7 +96,7 @@ function listUpcomingReminders(
   const reminders: HabitReminder[] = [];
   for (let offset = 0; offset < MAX_PLANNED_DAY_COUNT && reminders.length < maxCount; offset += 1) {
     for (const reminder of listRemindersOn(addCalendarDays(today, offset), remindedHabits)) {
-      const isUpcoming = offset > 0 || toLocalDateTime(today, reminder.time).getTime() > now;
+      const isUpcoming = offset > 0 || !hasTimePassed(reminder, now);
       if (isUpcoming && !fulfilledIds.has(reminder.id)) {
         reminders.push(reminder);
       }

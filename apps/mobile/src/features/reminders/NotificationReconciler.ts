@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   listFulfilledReminderIds,
+  listOverdueReminders,
   planReminders,
   toCalendarDate,
   toLocalDateTime,
@@ -58,9 +59,10 @@ export class NotificationReconciler {
       .catch((error: unknown) => logWarning('Reconciling notifications failed', error));
   }
 
-  /** Makes the next run schedule every notification again. */
-  invalidateSchedule(): void {
+  /** Reconciles, and schedules even the unchanged notifications again. */
+  rescheduleNotifications(): void {
     this.scheduledSignatures.clear();
+    this.reconcileNotifications();
   }
 
   private async applyPlan(): Promise<void> {
@@ -75,24 +77,32 @@ export class NotificationReconciler {
       addCalendarDays(today, -CHECK_IN_RANGE_DAY_COUNT),
       addCalendarDays(today, CHECK_IN_RANGE_DAY_COUNT),
     );
-    const reminders = isGranted
-      ? planReminders({
-          settings,
-          habits: listHabits(store),
-          doneCheckIns,
-          now,
-          maxPendingCount: scheduler.maxPendingCount,
-        })
-      : [];
+    const { maxPendingCount } = scheduler;
+    const planInput = { settings, habits: listHabits(store), doneCheckIns, now, maxPendingCount };
+    const reminders = isGranted ? planReminders(planInput) : [];
+    // Android can deliver an inexact alarm an hour late, so an unchanged overdue one is not cancelled.
+    const retainedIds = listOverdueReminders(planInput)
+      .filter((reminder) => this.isUnchanged(toLocalNotification(reminder, t)))
+      .map(({ id }) => id);
 
     await scheduler.registerLabels(getNotificationLabels(t));
-    await this.replacePending(reminders.map((reminder) => toLocalNotification(reminder, t)));
+    await this.replacePending(
+      reminders.map((reminder) => toLocalNotification(reminder, t)),
+      retainedIds,
+    );
     await scheduler.dismissNotifications(listFulfilledReminderIds(doneCheckIns));
   }
 
-  private async replacePending(expectedNotifications: LocalNotification[]): Promise<void> {
+  private isUnchanged(notification: LocalNotification): boolean {
+    return this.scheduledSignatures.get(notification.id) === computeSignature(notification);
+  }
+
+  private async replacePending(
+    expectedNotifications: LocalNotification[],
+    retainedIds: string[],
+  ): Promise<void> {
     const pendingIds = new Set(await this.scheduler.listPendingIds());
-    const expectedIds = new Set(expectedNotifications.map(({ id }) => id));
+    const expectedIds = new Set([...expectedNotifications.map(({ id }) => id), ...retainedIds]);
     // Cancelling first keeps the pending count within the platform's limit throughout.
     for (const id of pendingIds) {
       if (!expectedIds.has(id)) {
@@ -100,13 +110,9 @@ export class NotificationReconciler {
       }
     }
     for (const notification of expectedNotifications) {
-      const signature = computeSignature(notification);
-      if (
-        !pendingIds.has(notification.id) ||
-        this.scheduledSignatures.get(notification.id) !== signature
-      ) {
+      if (!pendingIds.has(notification.id) || !this.isUnchanged(notification)) {
         await this.scheduler.scheduleNotification(notification);
-        this.scheduledSignatures.set(notification.id, signature);
+        this.scheduledSignatures.set(notification.id, computeSignature(notification));
       }
     }
   }

@@ -30,8 +30,9 @@ export function ReminderProvider({ children }: PropsWithChildren): ReactElement 
       ),
     [reconciler, store],
   );
+  // The run on entering the background covers a time zone change while the app was in use.
   useAppStateListener((status) => {
-    if (status === 'active') {
+    if (status === 'active' || status === 'background') {
       reconciler.reconcileNotifications();
     }
   });

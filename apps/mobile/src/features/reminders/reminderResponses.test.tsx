@@ -59,6 +59,14 @@ describe.each([
     expect(screen.getByRole('radio', { name: expectedType })).toBeChecked();
   });
 
+  it('opens the evening editor of the previous date at 00:10', async () => {
+    jest.setSystemTime(new Date('2027-01-09T00:10Z'));
+
+    await respondToNotification('evening');
+
+    expect(screen.getByText('Friday, January 8, 2027')).toBeVisible();
+  });
+
   it('opens Habits for a habit reminder', async () => {
     await respondToNotification(habitReminderId);
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { FAKE_PUSH_TOKEN } from '../../../dev/FakePushGateway';
-import { resumeAppAt } from '../../../test/appState';
+import { resumeAppAt, setAppState } from '../../../test/appState';
 import { insertHabit } from '../../../test/builders/habit';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { enterText, pressButton, pressControl } from '../../../test/interactions';
@@ -97,6 +97,25 @@ describe('follow-up at 21:00', () => {
     expect(listPendingTimes()[0]).toBe('2027-01-09T00:00');
   });
 
+  it('follows a time zone change during use when the app enters the background', async () => {
+    setTimeZone('America/Sao_Paulo');
+
+    await setAppState('background');
+
+    expect(listPendingTimes()[0]).toBe('2027-01-09T00:00');
+  });
+
+  it.each([
+    ['paused', ['Pause habit']],
+    ['deleted', ['Delete habit', 'Delete']],
+  ])('is cancelled for every date when the habit is %s', async (_description, labels) => {
+    for (const label of ['All habits', /^Evening review,/, ...labels]) {
+      await pressButton(label);
+    }
+
+    expect(listPendingTimes()).toEqual([]);
+  });
+
   it('is localized again after a language change', async () => {
     await pressButton('Settings');
     await pressButton(/^Language/);
@@ -159,6 +178,14 @@ describe('denied permission', () => {
     expect(screen.getByText('Notifications are off')).toBeVisible();
   });
 
+  it('shows the banner in Settings', async () => {
+    await pressButton('Back');
+
+    await pressButton('Settings');
+
+    expect(screen.getByText('Notifications are off')).toBeVisible();
+  });
+
   it('schedules nothing', () => {
     expect(listPendingTimes()).toEqual([]);
   });
@@ -185,6 +212,22 @@ describe('denied permission', () => {
     await grantInSystemSettings();
 
     expect(getDeviceValue(device.store, PUSH_TOKEN)).toBe(FAKE_PUSH_TOKEN);
+  });
+});
+
+describe('exact alarm settings', () => {
+  it('schedules the reminders again on return to the app', async () => {
+    device.systemSettings.hasExactAlarmSettings = true;
+    updateSettings(device.store, { morningTime: '07:00' });
+    await renderApp(device);
+    await pressButton('Settings');
+    await pressButton('On-time reminders');
+    await setAppState('background');
+    const scheduleSpy = jest.spyOn(device.notificationScheduler, 'scheduleNotification');
+
+    await setAppState('active');
+
+    expect(scheduleSpy).toHaveBeenCalledWith(expect.objectContaining({ id: 'morning' }));
   });
 });
 

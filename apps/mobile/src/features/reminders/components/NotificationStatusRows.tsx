@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow } from '../../../components/ListRow';
+import { useAppStateListener } from '../../../hooks/useAppStateListener';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useEnableNotifications } from '../hooks/useEnableNotifications';
 import { useNotificationPermissionQuery } from '../hooks/useNotificationPermissionQuery';
@@ -16,11 +17,12 @@ export function NotificationStatusRows(): ReactElement {
   const isGranted = useNotificationPermissionQuery() === 'granted';
   const enableNotifications = useEnableNotifications();
 
-  function openExactAlarmSettings(): void {
-    // An alarm stays inexact until it is scheduled again, which happens on return to the app.
-    reconciler.invalidateSchedule();
-    systemSettings.openExactAlarmSettings();
-  }
+  // After the user allows exact alarms, an alarm stays inexact until it is scheduled again.
+  useAppStateListener((status) => {
+    if (status === 'active' && systemSettings.hasExactAlarmSettings) {
+      reconciler.rescheduleNotifications();
+    }
+  });
 
   return (
     <>
@@ -35,7 +37,7 @@ export function NotificationStatusRows(): ReactElement {
           icon={AlarmClock}
           title={t('reminders.exactAlarms.title')}
           description={t('reminders.exactAlarms.description')}
-          onPress={openExactAlarmSettings}
+          onPress={systemSettings.openExactAlarmSettings}
         />
       )}
     </>

@@ -1,4 +1,9 @@
-import { type CalendarDate, toCalendarDate } from '@portico/core';
+import {
+  type CheckInKey,
+  type DailyEntryType,
+  resolveEveningReminderDate,
+  toCalendarDate,
+} from '@portico/core';
 import { CommonActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +13,7 @@ import { setCheckIn } from '../../../db/checkInRepository';
 import { IS_ONBOARDED } from '../../../db/settingsRepository';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useDeviceValue } from '../../../hooks/useDeviceValue';
+import { useSettings } from '../../../hooks/useSettings';
 import { useStoreMutation } from '../../../hooks/useStoreMutation';
 import { useFormatters } from '../../../i18n/useFormatters';
 import { type StackRoutes, useStackNavigation } from '../../../navigation/routes';
@@ -18,24 +24,23 @@ export function useNotificationResponses(): void {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { notificationScheduler } = useDependencies();
+  const [{ eveningTime }] = useSettings();
   const navigation = useStackNavigation();
   const [isOnboarded] = useDeviceValue(IS_ONBOARDED);
 
   // `date` is the date of the reminder, which precedes today after midnight.
-  const { mutate: recordCheckIn } = useStoreMutation(
-    (store, { habitId, date }: { habitId: string; date: CalendarDate }) => {
-      const isRecorded = setCheckIn(
-        store,
-        { habitId, date, isDone: true },
-        toCalendarDate(Date.now()),
-      );
-      showToast({
-        message: isRecorded
-          ? t('reminders.checkInRecorded', { date: formatDate(date, 'weekdayMonthDay') })
-          : t('reminders.checkInRefused'),
-      });
-    },
-  );
+  const { mutate: recordCheckIn } = useStoreMutation((store, { habitId, date }: CheckInKey) => {
+    const isRecorded = setCheckIn(
+      store,
+      { habitId, date, isDone: true },
+      toCalendarDate(Date.now()),
+    );
+    showToast({
+      message: isRecorded
+        ? t('reminders.checkInRecorded', { date: formatDate(date, 'weekdayMonthDay') })
+        : t('reminders.checkInRefused'),
+    });
+  });
 
   /** Closes the screens above the tabs. An open editor stores its draft as it closes. */
   function openAboveTabs<Name extends keyof StackRoutes>(
@@ -53,13 +58,20 @@ export function useNotificationResponses(): void {
     );
   }
 
+  function openDailyEditor(type: DailyEntryType): void {
+    const now = Date.now();
+    const date =
+      type === 'evening' ? resolveEveningReminderDate(eveningTime, now) : toCalendarDate(now);
+    openAboveTabs('JournalEditor', { type, date });
+  }
+
   const handleResponse = useEffectEvent(({ action, payload }: NotificationResponse) => {
     const { data: target } = reminderPayloadSchema.safeParse(payload);
     if (!target || !isOnboarded) {
       return;
     }
     if ('entryType' in target) {
-      openAboveTabs('JournalEditor', { type: target.entryType });
+      openDailyEditor(target.entryType);
     } else if (action === 'done') {
       recordCheckIn(target);
     } else {
