@@ -39,10 +39,16 @@ describe('resolveListeningProgress', () => {
     });
   });
 
-  it('ignores localProgress when another device changed the record', () => {
-    const record = { positionSec: 150, playedSec: 130 };
+  it('applies the record of another device unscaled', () => {
+    const record = { positionSec: 150, playedSec: 170 };
 
     expect(resolveListeningProgress(record, localProgress, 400)).toMatchObject(record);
+  });
+
+  it('keeps the local playedSec when the record of another device has a lower one', () => {
+    const record = { positionSec: 10, playedSec: 10 };
+
+    expect(resolveListeningProgress(record, localProgress, 200).playedSec).toBe(80.25);
   });
 
   it('clamps positionSec to durationSec', () => {

@@ -35,24 +35,33 @@ function isSourceOfRecord(progress: ListeningProgress, record: ListeningTimes): 
   return positionSec === record.positionSec && playedSec === record.playedSec;
 }
 
+/** Converts between two recordings of an episode, whose durations differ by language. */
+function scaleProgress(progress: ListeningProgress, durationSec: number): ListeningProgress {
+  const scale = durationSec / progress.durationSec;
+  return {
+    positionSec: Math.min(progress.positionSec * scale, durationSec),
+    playedSec: progress.playedSec * scale,
+    durationSec,
+  };
+}
+
 /**
  * Returns the progress of `record` in a recording of `durationSec`. If the record was truncated
- * from `localProgress`, that supplies the fractions and the scale between two recordings of the
- * episode, whose durations differ by language. The seconds of any other record apply unscaled.
+ * from `localProgress`, that supplies the fractions and the scale. The seconds of any other record
+ * apply unscaled, and never lower the `playedSec` that this device has reached.
  */
 export function resolveListeningProgress(
   record: ListeningTimes,
   localProgress: ListeningProgress | undefined,
   durationSec: number,
 ): ListeningProgress {
-  const source =
-    localProgress && isSourceOfRecord(localProgress, record)
-      ? localProgress
-      : { ...record, durationSec };
-  const scale = durationSec / source.durationSec;
+  if (localProgress && isSourceOfRecord(localProgress, record)) {
+    return scaleProgress(localProgress, durationSec);
+  }
+  const localPlayedSec = localProgress ? scaleProgress(localProgress, durationSec).playedSec : 0;
   return {
-    positionSec: Math.min(source.positionSec * scale, durationSec),
-    playedSec: source.playedSec * scale,
+    positionSec: Math.min(record.positionSec, durationSec),
+    playedSec: Math.max(record.playedSec, localPlayedSec),
     durationSec,
   };
 }

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { pressButton } from '../../../test/interactions';
@@ -77,12 +78,20 @@ describe.each(['buffering', 'failed'] as const)(
       await openEpisode(1);
       await pressButton('Play');
       await advancePlayback(device, 90);
+      jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
       await setOnline(false);
       await simulateDeviceEvent(() => device.audioPlayer.emitEvent({ type }));
     });
 
-    it('asks for a connection and keeps the position', () => {
+    it('asks for a connection', () => {
       expect(screen.getByText(CONNECT_MESSAGE)).toBeVisible();
+    });
+
+    it('announces the interruption to a screen reader', () => {
+      expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(CONNECT_MESSAGE);
+    });
+
+    it('keeps the position', () => {
       expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 90 });
     });
 

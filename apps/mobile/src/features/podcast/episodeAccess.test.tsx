@@ -69,8 +69,11 @@ describe('premium lapse during playback', () => {
     await resumeAppAt('2028-02-01T09:00:00Z');
   });
 
-  it('unloads the audio and keeps the position', () => {
+  it('unloads the audio', () => {
     expect(device.audioPlayer.source).toBeNull();
+  });
+
+  it('keeps the position', () => {
     expect(getEpisodeProgress(device.store, episode).positionSec).toBe(50);
   });
 
@@ -87,10 +90,15 @@ describe('premium lapse during playback', () => {
     expect(miniPlayer.getByRole('button', { name: `Unlock ${episode.title}` })).toBeVisible();
   });
 
-  it('allows removing the download, but not starting another', async () => {
+  it('allows removing the download', async () => {
     await pressButton('Remove download');
 
     expect(device.downloadStorage.listFiles()).toEqual([]);
+  });
+
+  it('offers no new download', async () => {
+    await pressButton('Remove download');
+
     expect(screen.queryByRole('button', { name: 'Download' })).toBeNull();
   });
 });

@@ -198,12 +198,19 @@ describe('resume', () => {
     expect(device.audioPlayer).toMatchObject({ isPlaying: true, positionSec: 100 });
   });
 
+  it('shows the stored position before playback', async () => {
+    insertEpisodeProgress(device.store, episode.id, 120);
+
+    await launchEpisodeScreen();
+
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 120 });
+  });
+
   it('does not write a position when an episode is only opened', async () => {
     insertEpisodeProgress(device.store, episode.id, 120);
     const expectedRecord = getRecord(device.store, 'episodeProgress', episode.id);
 
     await launchEpisodeScreen();
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 120 });
     await pressButton('Back');
 
     expect(getRecord(device.store, 'episodeProgress', episode.id)).toEqual(expectedRecord);

@@ -4,11 +4,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/Notice';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useEpisodePlayback } from '../hooks/useEpisodePlayback';
 
 export function PlaybackNotice({ episode }: { episode: Episode }): ReactElement | null {
   const { t } = useTranslation();
   const { status, needsConnection, togglePlayback } = useEpisodePlayback(episode);
+  const isInterrupted = needsConnection && (status === 'loading' || status === 'failed');
+  useAnnouncement(isInterrupted ? t('podcast.offline.title') : undefined);
+
   if (needsConnection) {
     const hasBuffer = status === 'playing' || status === 'paused';
     return (

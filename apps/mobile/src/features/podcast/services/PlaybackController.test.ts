@@ -108,21 +108,33 @@ describe('position', () => {
 
 describe('completion', () => {
   it.each([
-    { secondSittingSec: 159, expected: false },
-    { secondSittingSec: 159.5, expected: true },
+    { secondSessionSec: 159, expected: false },
+    { secondSessionSec: 159.5, expected: true },
   ])(
-    'is $expected after 200.5 s and $secondSittingSec s of 400 s',
-    ({ secondSittingSec, expected }) => {
+    'is $expected after 200.5 s and $secondSessionSec s of 400 s',
+    ({ secondSessionSec, expected }) => {
       player.advancePosition(200.5);
       controller.pausePlayback();
 
       launchController();
-      player.advancePosition(secondSittingSec);
+      player.advancePosition(secondSessionSec);
       controller.pausePlayback();
 
       expect(isEpisodeFinished()).toBe(expected);
     },
   );
+
+  it('counts the seconds played here after sync applies a record with fewer', () => {
+    player.advancePosition(200);
+    controller.pausePlayback();
+    insertEpisodeProgress(store, episode.id, 10);
+
+    controller.seekTrack(track, 200);
+    controller.playTrack(track);
+    player.advancePosition(200);
+
+    expect(isEpisodeFinished()).toBe(true);
+  });
 
   it('is not reached by scrubbing to the end', () => {
     controller.seekTrack(track, 390);
@@ -173,6 +185,16 @@ describe('interruption', () => {
     player.emitEvent({ type: 'buffering' });
     player.emitEvent({ type: 'playing' });
 
+    jest.advanceTimersByTime(20_000);
+
+    expect(controller.stateStore.getState().status).toBe('playing');
+  });
+
+  it('does not time out after a second request to play the playing track', () => {
+    // The native player emits `playing` only on a change.
+    jest.spyOn(player, 'resumePlayback').mockImplementation();
+
+    controller.playTrack(track);
     jest.advanceTimersByTime(20_000);
 
     expect(controller.stateStore.getState().status).toBe('playing');

@@ -59,6 +59,10 @@ export class PlaybackController {
       this.seekTrack(track, 0);
     }
     const uri = this.resolveSourceUri(track);
+    // A playing source emits no second `playing` event, so `loading` would reach its timeout.
+    if (uri === session.sourceUri && this.stateStore.getState().status === 'playing') {
+      return;
+    }
     this.setStatus('loading');
     if (uri === session.sourceUri) {
       this.audioPlayer.resumePlayback();
