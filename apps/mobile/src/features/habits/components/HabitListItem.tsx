@@ -52,7 +52,7 @@ export const HabitListItem = memo(function HabitListItem({
             </Text>
           </View>
           <Text variant="caption" color="textSecondary">
-            {t('habits.streakUnit')}
+            {t('habits.streakUnit', { count: streak })}
           </Text>
         </View>
         {!isCompact && <Icon icon={ChevronRight} color="textSecondary" size={18} />}
