@@ -40,7 +40,8 @@ export async function selectContentsEntry(name: string | RegExp): Promise<void> 
   await waitForList();
 }
 
-function getRequestedOffset(): number {
+/** Returns the offset that the app last scrolled to. */
+export function getRequestedOffset(): number {
   const [options] = jest.spyOn(ScrollView.prototype, 'scrollTo').mock.lastCall ?? [];
   return typeof options === 'object' ? (options.y ?? 0) : 0;
 }

@@ -3,7 +3,7 @@ import { deriveCompletionId } from '@portico/core';
 import type { LocalStore } from './LocalStore';
 import { deleteRecord, getRecordData, saveRecord } from './recordRepository';
 
-export type CompletableItem = { kind: 'book'; id: number } | { kind: 'episode'; id: string };
+type CompletableItem = { kind: 'book'; id: number } | { kind: 'episode'; id: string };
 
 export function isItemFinished(store: LocalStore, { kind, id }: CompletableItem): boolean {
   return getRecordData(store, 'completion', deriveCompletionId(kind, id)) !== null;

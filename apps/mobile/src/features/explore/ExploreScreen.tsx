@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { EmptyMessage } from '../../components/EmptyMessage';
 import { SearchField } from '../../components/SearchField';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useContent } from '../../hooks/useContent';
 import { SEARCH_DEBOUNCE_MS, useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useResultListProps } from '../../hooks/useResultListProps';
@@ -29,6 +30,11 @@ export function ExploreScreen(): ReactElement {
   );
   const terms = extractSearchWords(query);
   const listProps = useResultListProps<SearchResult>(query);
+  const resultSummary =
+    results.length > 0
+      ? t('explore.resultCount', { count: results.length })
+      : t(`explore.noMatches.${selection.scope}`);
+  useAnnouncement(query === '' ? undefined : resultSummary);
 
   function clearFilters(): void {
     setSearchText('');
@@ -41,7 +47,7 @@ export function ExploreScreen(): ReactElement {
       <ExploreFilters selection={selection} onChange={setSelection} />
       {results.length > 0 && (
         <Text variant="label" color="textSecondary">
-          {t('explore.resultCount', { count: results.length })}
+          {resultSummary}
         </Text>
       )}
     </View>
@@ -66,7 +72,7 @@ export function ExploreScreen(): ReactElement {
         ListEmptyComponent={
           <EmptyMessage
             icon={SearchX}
-            title={t(`explore.noMatches.${selection.scope}`)}
+            title={resultSummary}
             message={t('explore.noMatches.message')}
             action={{ label: t('common.clearFilters'), onPress: clearFilters }}
           />

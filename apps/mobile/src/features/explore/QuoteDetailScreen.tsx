@@ -20,10 +20,10 @@ import { useContent } from '../../hooks/useContent';
 import { formatSectionReference } from '../../i18n/formatSectionReference';
 import type { RouteProps } from '../../navigation/routes';
 import { spacing } from '../../theme';
+import { useSectionLink } from '../library/hooks/useSectionLink';
 import { QuoteEntryList } from './components/QuoteEntryList';
 import { SaveQuoteButton } from './components/SaveQuoteButton';
 import { ShareQuoteSheet } from './components/ShareQuoteSheet';
-import { useSectionLink } from './hooks/useSectionLink';
 
 export function QuoteDetailScreen({ route, navigation }: RouteProps<'QuoteDetail'>): ReactElement {
   const { quoteId } = route.params;
@@ -32,7 +32,7 @@ export function QuoteDetailScreen({ route, navigation }: RouteProps<'QuoteDetail
     throw new Error(`quoteId ${quoteId} is not in the content package`);
   }
   const { t } = useTranslation();
-  const { isLocked, openSection } = useSectionLink(quote.bookId, quote.sectionRef);
+  const { isLocked, openSection } = useSectionLink(quote.sectionRef);
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
   return (
     <StackScreen title={t('explore.detail.title')}>
@@ -68,7 +68,9 @@ export function QuoteDetailScreen({ route, navigation }: RouteProps<'QuoteDetail
           <Button
             variant="outline"
             icon={isLocked ? Lock : BookOpen}
-            label={t('explore.detail.readInContext')}
+            label={t(
+              isLocked ? 'explore.detail.readInLockedContext' : 'explore.detail.readInContext',
+            )}
             onPress={openSection}
           />
         </Card>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 
 import { advanceTime } from '../../../test/clock';
 import { createTestDevice } from '../../../test/createTestDevice';
@@ -60,6 +61,17 @@ describe('Explore', () => {
     expect(screen.queryByText('No quotes match')).toBeNull();
   });
 
+  it.each([
+    ['No quotes match', 'xqzzy'],
+    ['2 results', '6.54'],
+  ])('announces "%s" to screen readers for the query %s', async (expectedMessage, query) => {
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility');
+
+    await searchExplore(query);
+
+    expect(announceSpy).toHaveBeenLastCalledWith(expectedMessage);
+  });
+
   it('highlights the matched word', async () => {
     await searchExplore('EMERALD');
 
@@ -73,13 +85,28 @@ describe('Explore', () => {
     expect(screen.getAllByText('Book 8, section 47')[0]).toBeVisible();
   });
 
-  it('withholds the excerpt of a premium section from a free user', async () => {
+  it('omits the excerpt of a premium section from a free user', async () => {
     await searchExplore('Herculaneum');
 
     await openTab('Full text');
 
     expect(screen.getByText('Unlock Premium to read this passage.')).toBeVisible();
     expect(screen.queryByText(/Pompeii/)).toBeNull();
+  });
+
+  it('omits the excerpt of a premium section that is found by reference', async () => {
+    await searchExplore('4.48');
+
+    expect(screen.getByText('Unlock Premium to read this passage.')).toBeVisible();
+  });
+
+  it('opens the selected premium section after a purchase', async () => {
+    await searchExplore('4.48');
+
+    await pressButton(/^Book 4, section 48\. Unlock Premium/);
+    await pressButton('Buy');
+
+    expect(await screen.findByTestId('highlighted-section')).toHaveTextContent(/^4\.48/);
   });
 
   it('shows the excerpt of a premium section to a subscriber', async () => {

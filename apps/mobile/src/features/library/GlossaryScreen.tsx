@@ -1,8 +1,8 @@
 import type { GlossaryEntry } from '@portico/content';
 import { extractSearchWords } from '@portico/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { SearchField } from '../../components/SearchField';
 import { StackScreen } from '../../components/StackScreen';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import { useContent } from '../../hooks/useContent';
+import { useResultListProps } from '../../hooks/useResultListProps';
 import { spacing } from '../../theme';
 import { GlossaryCard } from './components/GlossaryCard';
 import { searchGlossary } from './searchGlossary';
@@ -29,10 +30,7 @@ export function GlossaryScreen(): ReactElement {
   const entries = searchGlossary(glossary, terms).filter(
     ({ kind }) => selectedKind === null || kind === selectedKind,
   );
-  const listRef = useRef<FlashListRef<GlossaryEntry>>(null);
-  useEffect(() => {
-    listRef.current?.scrollToTop();
-  }, [query, selectedKind]);
+  const listProps = useResultListProps<GlossaryEntry>(`${selectedKind}:${query}`);
 
   function clearFilters(): void {
     setQuery('');
@@ -55,7 +53,7 @@ export function GlossaryScreen(): ReactElement {
         </ChipRow>
       </View>
       <FlashList
-        ref={listRef}
+        {...listProps}
         data={entries}
         renderItem={({ item }) => <GlossaryCard entry={item} terms={terms} />}
         keyExtractor={(entry) => entry.id}
@@ -67,10 +65,6 @@ export function GlossaryScreen(): ReactElement {
             action={{ label: t('common.clearFilters'), onPress: clearFilters }}
           />
         }
-        // Anchoring would leave the best match of a new query above the visible area.
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       />
     </StackScreen>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { getTopRow, waitForList } from '../../../test/bookReader';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
@@ -95,6 +96,14 @@ describe('glossary', () => {
 
     expect(screen.getByRole('heading', { name: 'Socrates' })).toBeVisible();
     expect(screen.queryByRole('heading', { name: 'Assent' })).toBeNull();
+  });
+
+  it('returns to the top without animation when the query changes', async () => {
+    const scrollSpy = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+    await enterText('Search the glossary', 'socrates');
+
+    expect(scrollSpy).toHaveBeenLastCalledWith({ x: 0, y: 0, animated: false });
   });
 
   it('filters the entries by kind', async () => {

@@ -5,6 +5,7 @@ import { act, screen } from '@testing-library/react-native';
 import { setAppState } from '../../../test/appState';
 import {
   emitScrollEvent,
+  getRequestedOffset,
   getTopRow,
   openBook,
   scrollByRows,
@@ -20,11 +21,13 @@ import { getBookProgress, saveReadMarker } from '../../db/bookProgressRepository
 import { updateSettings } from '../../db/settingsRepository';
 import { MARKER_DEBOUNCE_MS } from './hooks/useReadMarkerWriter';
 
+const ROW_HEIGHT = 900;
+
 let device: TestDevice;
 
 beforeEach(() => {
   device = createTestDevice();
-  setRowHeight(900);
+  setRowHeight(ROW_HEIGHT);
 });
 
 function getMarkerSectionId(bookId: number): string | null {
@@ -114,6 +117,27 @@ describe('a book with the read marker at 2.11', () => {
     await waitForList();
 
     expect(getTopRow()).toHaveTextContent(/^2\.11Vas por aquí.*dioses/);
+  });
+
+  it('keeps the offset inside the section after another screen covered it', async () => {
+    await scrollByRows(0.5);
+
+    await pressButton('Glossary');
+    await pressButton('Back');
+    await waitForList();
+
+    expect(getRequestedOffset()).toBe(11.5 * ROW_HEIGHT);
+  });
+
+  it('does not apply a restored offset to the next jump', async () => {
+    await scrollByRows(0.5);
+    await pressButton('Glossary');
+    await pressButton('Back');
+    await waitForList();
+
+    await selectContentsEntry('Book 2, section 14');
+
+    expect(getRequestedOffset()).toBe(14 * ROW_HEIGHT);
   });
 
   it('moves the marker after scrolling pauses', async () => {
@@ -235,6 +259,23 @@ describe('a book opened by a link to 1.11', () => {
     expect(getMarkerSectionId(1)).toBe('1.11');
   });
 
+  it('does not offer to move the marker to the introduction', async () => {
+    await selectContentsEntry('Introduction');
+
+    expect(screen.getByRole('button', { name: 'Keep my place here' })).toBeDisabled();
+  });
+
+  it('moves the marker on scrolling after a return to the marker', async () => {
+    await selectContentsEntry('Introduction');
+    await pressButton('Continue at section 3');
+    await waitForList();
+
+    await scrollByRows(1);
+    await pressButton('Back');
+
+    expect(getMarkerSectionId(1)).toBe('1.4');
+  });
+
   it('moves the marker on scrolling after tracking starts', async () => {
     await pressButton('Keep my place here');
 
@@ -242,6 +283,17 @@ describe('a book opened by a link to 1.11', () => {
     await pressButton('Back');
 
     expect(getMarkerSectionId(1)).toBe('1.12');
+  });
+
+  it('tracks the position in the next book', async () => {
+    await selectContentsEntry('End of Book 1');
+    await pressButton(/^Book 2,/);
+    await waitForList();
+
+    await pressButton('Skip to the text');
+    await pressButton('Back');
+
+    expect(getMarkerSectionId(2)).toBe('2.1');
   });
 
   it('leaves the position of the reader lower in the stack unchanged', async () => {

@@ -10,7 +10,7 @@ import { HighlightedText } from '../../../components/HighlightedText';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatSectionReference } from '../../../i18n/formatSectionReference';
-import { useSectionLink } from '../hooks/useSectionLink';
+import { useSectionLink } from '../../library/hooks/useSectionLink';
 
 const EXCERPT_LENGTH = 220;
 
@@ -21,7 +21,7 @@ interface SectionListItemProps {
 
 export function SectionListItem({ section, terms }: SectionListItemProps): ReactElement {
   const { t } = useTranslation();
-  const { isLocked, openSection } = useSectionLink(section.bookId, section.id);
+  const { isLocked, openSection } = useSectionLink(section.id);
   const reference = formatSectionReference(t, section.id);
   const text = isLocked
     ? t('explore.lockedSection')

@@ -4,7 +4,7 @@ import { listSavedQuotes } from '../../../db/savedQuoteRepository';
 import { useContent } from '../../../hooks/useContent';
 import { useStoreQuery } from '../../../hooks/useStoreQuery';
 
-export interface SavedQuoteRow {
+interface SavedQuoteRow {
   quote: Quote;
   savedAt: number;
 }

@@ -1,5 +1,5 @@
 import type { Book, Quote } from '@portico/content';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -27,13 +27,18 @@ export function BookReader({ book, linkedSectionId }: BookReaderProps): ReactEle
   const { t } = useTranslation();
   const content = useContent();
   const [textSize] = useDeviceValue(READER_TEXT_SIZE);
-  const { rowKey, markerSectionId, isTracking, updatePosition, startTracking } = useReadingPosition(
-    book,
-    linkedSectionId,
-  );
+  const {
+    rowKey,
+    markerSectionId,
+    isTracking,
+    jumpCount,
+    updatePosition,
+    jumpToRow,
+    startTracking,
+  } = useReadingPosition(book, linkedSectionId);
   const [isQuoteSheetVisible, setIsQuoteSheetVisible] = useState(false);
   const [sheetQuotes, setSheetQuotes] = useState<Quote[]>([]);
-  const [jumpCount, setJumpCount] = useState(0);
+  const savedOffsetRef = useRef(0);
   const rows = useMemo(() => buildReaderRows(content, book), [book, content]);
   const topRowIndex = findRowIndex(rows, rowKey);
   const textStyle = TEXT_STYLES_BY_SIZE[textSize];
@@ -42,11 +47,6 @@ export function BookReader({ book, linkedSectionId }: BookReaderProps): ReactEle
     setSheetQuotes(quotes);
     setIsQuoteSheetVisible(true);
   }, []);
-
-  function jumpToRow(targetRowKey: string): void {
-    updatePosition(targetRowKey);
-    setJumpCount(jumpCount + 1);
-  }
 
   function renderRow({ item: row }: { item: ReaderRow }): ReactElement {
     switch (row.kind) {
@@ -97,11 +97,14 @@ export function BookReader({ book, linkedSectionId }: BookReaderProps): ReactEle
           rows={rows}
           topRowIndex={topRowIndex}
           jumpCount={jumpCount}
+          savedOffsetRef={savedOffsetRef}
           renderRow={renderRow}
           onTopRowChange={updatePosition}
         />
       </ReaderViewport>
-      {!isTracking && <StartTrackingBar onPress={startTracking} />}
+      {!isTracking && (
+        <StartTrackingBar isDisabled={rowKey === 'opening'} onPress={startTracking} />
+      )}
       <SectionQuotesSheet
         isVisible={isQuoteSheetVisible}
         quotes={sheetQuotes}

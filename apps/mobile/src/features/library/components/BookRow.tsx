@@ -26,7 +26,7 @@ export function BookRow({ book }: { book: Book }): ReactElement {
   const { details, readFraction, isFinished } = useBookSummary(book);
   const isLocked = !canAccess(book);
   const numberText = t('common.book', { book: book.id });
-  const labelParts = [numberText, book.title, ...details, isLocked && t('library.premium')];
+  const labelParts = [numberText, book.title, ...details, isLocked && t('subscription.premium')];
 
   function openBook(): void {
     requestAccess(book, () => navigation.navigate('Book', { bookId: book.id }));

@@ -4,13 +4,20 @@ import {
   type ListRenderItem,
   type ViewToken,
 } from '@shopify/flash-list';
-import { type ReactElement, useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type RefObject,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { useDeviceValue } from '../../../hooks/useDeviceValue';
 import type { ReaderRow } from '../readerRows';
+import { getOffsetInRow, scrollToRow } from '../readerScrolling';
 import { READER_TEXT_SIZE } from '../readerTextSize';
-import { scrollRowToTop } from '../scrollRowToTop';
 
 // A row stops counting as visible when only its last line or two remain on screen.
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 8, minimumViewTime: 250 };
@@ -20,6 +27,8 @@ interface ReaderListProps {
   /** The list scrolls to this row on load, on a jump, and whenever the text is laid out anew. */
   topRowIndex: number;
   jumpCount: number;
+  /** Carries the offset inside the top row from an unmount of the list to its next mount. */
+  savedOffsetRef: RefObject<number>;
   renderRow: ListRenderItem<ReaderRow>;
   onTopRowChange: (rowKey: string) => void;
 }
@@ -28,6 +37,7 @@ export function ReaderList({
   rows,
   topRowIndex,
   jumpCount,
+  savedOffsetRef,
   renderRow,
   onTopRowChange,
 }: ReaderListProps): ReactElement {
@@ -39,11 +49,20 @@ export function ReaderList({
 
   const restorePosition = useEffectEvent(async (signal: AbortSignal) => {
     if (listRef.current) {
+      const offsetInRow = savedOffsetRef.current;
+      savedOffsetRef.current = 0;
       pendingScrollCountRef.current++;
-      await scrollRowToTop(listRef.current, topRowIndex, signal);
+      await scrollToRow(listRef.current, { index: topRowIndex, offsetInRow }, signal);
       pendingScrollCountRef.current--;
     }
   });
+
+  const saveOffset = useEffectEvent(() => {
+    if (listRef.current && isLoaded) {
+      savedOffsetRef.current = getOffsetInRow(listRef.current, topRowIndex);
+    }
+  });
+  useLayoutEffect(() => () => saveOffset(), []);
 
   // FlashList 2.0's initialScrollIndex is not used: it makes rows of unequal height overlap.
   useLayoutEffect(() => {

@@ -8,18 +8,17 @@ import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { formatSectionReference } from '../../../i18n/formatSectionReference';
 import { createThemedStyles, radius, spacing } from '../../../theme';
-import { useSectionLink } from '../../explore/hooks/useSectionLink';
+import { useSectionLink } from '../hooks/useSectionLink';
 
 export function SectionLink({ sectionId }: { sectionId: string }): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
-  const [bookId] = sectionId.split('.');
-  const { isLocked, openSection } = useSectionLink(Number(bookId), sectionId);
+  const { isLocked, openSection } = useSectionLink(sectionId);
   const reference = formatSectionReference(t, sectionId);
   return (
     <Touchable
       role="button"
-      label={isLocked ? `${reference}, ${t('library.premium')}` : reference}
+      label={isLocked ? `${reference}, ${t('subscription.premium')}` : reference}
       onPress={openSection}
       style={styles.target}
     >

@@ -7,8 +7,13 @@ import { Button } from '../../../components/Button';
 import { useBottomInset } from '../../../hooks/useBottomInset';
 import { createThemedStyles } from '../../../theme';
 
+interface StartTrackingBarProps {
+  isDisabled: boolean;
+  onPress: () => void;
+}
+
 /** Shown while the read marker does not follow the scroll position. */
-export function StartTrackingBar({ onPress }: { onPress: () => void }): ReactElement {
+export function StartTrackingBar({ isDisabled, onPress }: StartTrackingBarProps): ReactElement {
   const styles = useStyles();
   const { t } = useTranslation();
   const paddingBottom = useBottomInset();
@@ -17,7 +22,8 @@ export function StartTrackingBar({ onPress }: { onPress: () => void }): ReactEle
       <Button
         variant="text"
         icon={Bookmark}
-        label={t('library.reader.readFromHere')}
+        label={t('library.reader.moveMarker')}
+        isDisabled={isDisabled}
         onPress={onPress}
       />
     </View>

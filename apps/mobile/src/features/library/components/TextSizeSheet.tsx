@@ -22,7 +22,7 @@ export function TextSizeSheet({ isVisible, onClose }: TextSizeSheetProps): React
   const [selectedSize, setSelectedSize] = useDeviceValue(READER_TEXT_SIZE);
   return (
     <Sheet isVisible={isVisible} title={t('library.textSize.title')} onClose={onClose}>
-      <View role="radiogroup" style={styles.options}>
+      <View role="radiogroup" aria-label={t('library.textSize.title')} style={styles.options}>
         {TEXT_SIZES.map((size) => {
           const isSelected = size === selectedSize;
           return (

@@ -10,17 +10,24 @@ interface ReadingPosition {
   markerSectionId: string | null;
   /** Whether the read marker follows `rowKey`. */
   isTracking: boolean;
+  /** Increases on each `jumpToRow`, after which the list must scroll to `rowKey`. */
+  jumpCount: number;
   updatePosition: (rowKey: string) => void;
+  jumpToRow: (rowKey: string) => void;
   startTracking: () => void;
 }
 
-/** A book opened at `linkedSectionId` leaves the read marker unchanged until `startTracking`. */
+/**
+ * A book opened at `linkedSectionId` leaves the read marker unchanged until `startTracking`, or
+ * until a jump to the marker.
+ */
 export function useReadingPosition(book: Book, linkedSectionId?: string): ReadingPosition {
   const { lastSectionId: markerSectionId } = useBookProgressQuery(book.id);
   const [rowKey, setRowKey] = useState(linkedSectionId ?? markerSectionId ?? 'opening');
   // The list can report several positions between two renders.
   const latestRowKeyRef = useRef(rowKey);
   const [isTracking, setIsTracking] = useState(linkedSectionId === undefined);
+  const [jumpCount, setJumpCount] = useState(0);
   const writeMarker = useReadMarkerWriter();
 
   function scheduleMarkerWrite(targetRowKey: string): void {
@@ -44,11 +51,27 @@ export function useReadingPosition(book: Book, linkedSectionId?: string): Readin
     setRowKey(nextRowKey);
   }
 
+  function jumpToRow(targetRowKey: string): void {
+    updatePosition(targetRowKey);
+    setJumpCount(jumpCount + 1);
+    if (targetRowKey === markerSectionId) {
+      setIsTracking(true);
+    }
+  }
+
   function startTracking(): void {
     setIsTracking(true);
     scheduleMarkerWrite(rowKey);
     writeMarker.flush();
   }
 
-  return { rowKey, markerSectionId, isTracking, updatePosition, startTracking };
+  return {
+    rowKey,
+    markerSectionId,
+    isTracking,
+    jumpCount,
+    updatePosition,
+    jumpToRow,
+    startTracking,
+  };
 }
