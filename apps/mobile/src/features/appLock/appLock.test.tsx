@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { resumeAppAt, setAppState } from '../../../test/appState';
+import { advanceTime } from '../../../test/clock';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { enterText, pressButton, pressControl } from '../../../test/interactions';
 import { renderApp, restartApp } from '../../../test/renderApp';
+import { silenceWarnings } from '../../../test/silenceWarnings';
 
 let device: TestDevice;
 
@@ -61,7 +63,27 @@ describe('enabled app lock', () => {
     await setAppState('inactive');
 
     expect(screen.queryByTestId('daily-quote')).toBeNull();
+  });
+
+  it('enables the switcher protection of the system', () => {
     expect(device.deviceSecurity.isSwitcherProtected).toBe(true);
+  });
+
+  it('stays locked when the authentication call rejects', async () => {
+    silenceWarnings();
+    jest.spyOn(device.deviceSecurity, 'authenticateUser').mockRejectedValue(new Error('Busy'));
+
+    await restartApp(device);
+
+    expect(screen.getByText('Portico is locked')).toBeVisible();
+  });
+
+  it('cannot be disabled without authentication', async () => {
+    await pressButton('Settings');
+
+    await pressControl('switch', 'App lock');
+
+    expect(screen.getByRole('switch', { name: 'App lock' })).toBeChecked();
   });
 
   it('does not lock again when the prompt itself backgrounds the app', async () => {
@@ -103,5 +125,39 @@ describe('enabled app lock', () => {
     await restartApp(device);
 
     expect(screen.getByTestId('daily-quote')).toBeVisible();
+  });
+});
+
+describe('app lock with a timeout of 0', () => {
+  beforeEach(async () => {
+    await pressControl('switch', 'App lock');
+    await pressButton('Lock, After 1 min');
+    await pressControl('radio', 'Immediately');
+  });
+
+  it('locks on any return from the background', async () => {
+    device.deviceSecurity.outcome = 'failed';
+
+    await setAppState('background');
+    await setAppState('active');
+
+    expect(screen.getByText('Portico is locked')).toBeVisible();
+  });
+
+  it('does not lock after the passcode prompt that disables it backgrounds the app', async () => {
+    const promptDurationMs = 3000;
+    device.deviceSecurity.outcome = 'failed';
+    jest
+      .spyOn(device.deviceSecurity, 'authenticateUser')
+      .mockReturnValueOnce(
+        new Promise((resolve) => setTimeout(() => resolve('succeeded'), promptDurationMs)),
+      );
+    await pressControl('switch', 'App lock');
+
+    await setAppState('background');
+    await advanceTime(promptDurationMs);
+    await setAppState('active');
+
+    expect(screen.queryByText('Portico is locked')).toBeNull();
   });
 });

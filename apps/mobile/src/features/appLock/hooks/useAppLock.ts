@@ -1,12 +1,13 @@
-import { MS_PER_MINUTE } from '@portico/core';
 import { useEffect, useRef, useState } from 'react';
 import { BackHandler, Keyboard } from 'react-native';
 
+import { getDeviceValue } from '../../../db/deviceValueRepository';
 import { useAppStateListener } from '../../../hooks/useAppStateListener';
 import { useDependencies } from '../../../hooks/useDependencies';
 import { useDeviceValue } from '../../../hooks/useDeviceValue';
+import { useLocalStore } from '../../../hooks/useLocalStore';
 import { logWarning } from '../../../logger';
-import { APP_LOCK_PREFERENCE } from '../appLockPreference';
+import { APP_LOCK_PREFERENCE, isLockDue } from '../appLockPreference';
 import { useAuthenticationMutation } from './useAuthenticationMutation';
 
 interface AppLock {
@@ -18,7 +19,8 @@ interface AppLock {
 
 export function useAppLock(): AppLock {
   const { deviceSecurity } = useDependencies();
-  const [{ isEnabled, timeoutMinutes }] = useDeviceValue(APP_LOCK_PREFERENCE);
+  const store = useLocalStore();
+  const [{ isEnabled }] = useDeviceValue(APP_LOCK_PREFERENCE);
   const [isLocked, setIsLocked] = useState(isEnabled);
   const [isActive, setIsActive] = useState(true);
   const backgroundedAtRef = useRef<number | null>(null);
@@ -37,7 +39,8 @@ export function useAppLock(): AppLock {
     } else if (status === 'active' && backgroundedAtRef.current !== null) {
       const elapsedMs = Date.now() - backgroundedAtRef.current;
       backgroundedAtRef.current = null;
-      if (elapsedMs < 0 || elapsedMs >= timeoutMinutes * MS_PER_MINUTE) {
+      // The passcode prompt can have disabled the lock since the last render.
+      if (isLockDue(getDeviceValue(store, APP_LOCK_PREFERENCE), elapsedMs)) {
         setIsLocked(true);
       }
     }
