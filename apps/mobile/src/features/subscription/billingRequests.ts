@@ -1,4 +1,9 @@
-import { type BillingEntitlement, BillingError, type BillingErrorCode } from '@portico/core';
+import {
+  type BillingEntitlement,
+  BillingError,
+  type BillingErrorCode,
+  getPremiumStatus,
+} from '@portico/core';
 import { onlineManager } from '@tanstack/react-query';
 import isEqual from 'lodash/isEqual';
 
@@ -43,7 +48,7 @@ function acquirePremium(
       return;
     }
     saveEntitlement(store, result);
-    if (!result.premium) {
+    if (getPremiumStatus(getDeviceValue(store, ENTITLEMENT), Date.now()) !== 'active') {
       throw new BillingError(notGrantedCode);
     }
   });

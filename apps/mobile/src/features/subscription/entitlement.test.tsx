@@ -147,6 +147,19 @@ describe('entitlement check', () => {
     expect(isBookLocked()).toBe(false);
   });
 
+  it('unlocks an expired cache when the store answers a Retry on the paywall', async () => {
+    await grantPremium(device);
+    jest.setSystemTime(new Date(AFTER_CACHE_EXPIRY));
+    device.billing.setMode('fail');
+    await openLibrary();
+    await pressButton(/^Book 5,/);
+    device.billing.setMode('succeed');
+
+    await pressButton('Retry');
+
+    expect(screen.getByTestId('book-reader')).toBeOnTheScreen();
+  });
+
   it('discards a response that was requested before a purchase', async () => {
     const responseDelayMs = 10_000;
     jest

@@ -169,6 +169,17 @@ describe('restore', () => {
 
     expect(screen.getByText('No subscription to restore')).toBeOnTheScreen();
   });
+
+  it('shows a notice when the restored subscription has expired', async () => {
+    jest
+      .spyOn(device.billing, 'restore')
+      .mockResolvedValue({ premium: true, expiresAt: Date.parse('2026-12-01T09:00Z') });
+    await openLockedBook();
+
+    await pressButton('Restore purchases');
+
+    expect(screen.getByText('No subscription to restore')).toBeOnTheScreen();
+  });
 });
 
 describe('plan loading', () => {

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { openPaywall } from '../paywallStore';
 import { usePremiumStatus } from './usePremiumStatus';
 
-export interface ContentAccess {
+interface ContentAccess {
   canAccess: (item: GatedItem) => boolean;
   /** Calls `onGranted` at once if `item` is accessible, or else after a purchase on the paywall. */
   requestAccess: (item: GatedItem, onGranted?: () => void) => void;

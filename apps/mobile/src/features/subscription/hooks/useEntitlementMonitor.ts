@@ -9,6 +9,8 @@ import { useDeviceValue } from '../../../hooks/useDeviceValue';
 import { useLocalStore } from '../../../hooks/useLocalStore';
 import { checkEntitlement } from '../billingRequests';
 
+export const ENTITLEMENT_CHECK_QUERY_KEY = ['entitlementCheck'];
+
 /**
  * Returns the status of the cached entitlement. Checks it at launch, on foreground, on reconnect,
  * and when it lapses, since the subscription may have renewed.
@@ -20,7 +22,7 @@ export function useEntitlementMonitor(): PremiumStatus {
   const status = useClockValue((now) => getPremiumStatus(entitlement, now));
 
   const { refetch } = useQuery({
-    queryKey: ['entitlementCheck'],
+    queryKey: ENTITLEMENT_CHECK_QUERY_KEY,
     queryFn: () => checkEntitlement(store, billing),
     gcTime: 0,
     refetchOnWindowFocus: 'always',
