@@ -10,6 +10,7 @@ import { createTestStore } from '../../test/database';
 import { createBackupBytes, importBytes, listLiveRecords } from '../../test/transfer';
 import { backfillMissedCheckIns } from './checkInBackfillRepository';
 import { setDeviceValue } from './deviceValueRepository';
+import { saveEntitlement } from './entitlementRepository';
 import { listHabits } from './habitRepository';
 import { ACCOUNT } from './identityRepository';
 import { listJournalEntries } from './journalRepository';
@@ -38,6 +39,17 @@ afterEach(() => {
 function editEntry(targetStore: LocalStore, id: string, body: string): void {
   vi.advanceTimersByTime(1000);
   saveRecord(targetStore, 'journalEntry', id, buildJournalEntry({ body }));
+}
+
+function putSyncedEntry(
+  targetStore: LocalStore,
+  id: string,
+  updatedAt: number,
+  body: string,
+): void {
+  const version = { id, updatedAt, baseUpdatedAt: updatedAt, deleted: false } as const;
+  const data = buildJournalEntry({ body });
+  putRecords(targetStore, [{ type: 'journalEntry', ...version, data }], 'synced');
 }
 
 function listBodies(targetStore: LocalStore): string[] {
@@ -74,9 +86,9 @@ describe('backup', () => {
     });
   });
 
-  it('omits device values and tombstones', () => {
+  it('omits the account and the entitlement', () => {
     setDeviceValue(store, ACCOUNT, { userId: 'user-1', email: 'reader@example.com' });
-    deleteRecord(store, 'journalEntry', insertJournalEntry(store));
+    saveEntitlement(store, { premium: true, expiresAt: null });
 
     expect(JSON.parse(createBackupBytes(store).toString())).toEqual({
       format: 'portico-backup',
@@ -84,6 +96,12 @@ describe('backup', () => {
       exportedAt: '2027-01-08T12:00:00.000Z',
       records: [],
     });
+  });
+
+  it('omits tombstones', () => {
+    deleteRecord(store, 'journalEntry', insertJournalEntry(store));
+
+    expect(JSON.parse(createBackupBytes(store).toString())).toMatchObject({ records: [] });
   });
 
   it('omits missed check-ins', () => {
@@ -151,26 +169,24 @@ describe('restore', () => {
 
   it('adds no copy of a synced version that the stored edit derives from', () => {
     const id = insertJournalEntry(store);
-    putRecords(
-      store,
-      [
-        {
-          type: 'journalEntry',
-          id,
-          updatedAt: 5,
-          baseUpdatedAt: 5,
-          deleted: false,
-          data: buildJournalEntry({ body: 'Old' }),
-        },
-      ],
-      'synced',
-    );
+    putSyncedEntry(store, id, 5, 'Old');
     const backup = createBackupBytes(store);
     editEntry(store, id, 'New');
 
     importBytes(store, backup);
 
     expect(listBodies(store)).toEqual(['New']);
+  });
+
+  it('copies a synced version once the later edit is synced too', () => {
+    const id = insertJournalEntry(store);
+    putSyncedEntry(store, id, 5, 'Old');
+    const backup = createBackupBytes(store);
+    putSyncedEntry(store, id, 9, 'New');
+
+    importBytes(store, backup);
+
+    expect(listBodies(store)).toEqual(['New', 'Old']);
   });
 
   it('keeps newer settings', () => {
@@ -232,6 +248,18 @@ describe('restore', () => {
     }
 
     expect(listBodies(store)).toEqual(['New', 'Old']);
+  });
+
+  it('keeps the texts of two backups whose versions have the same updatedAt', () => {
+    const id = insertJournalEntry(store, { body: 'Stored' });
+
+    for (const body of ['First backup', 'Second backup']) {
+      const sourceStore = createTestStore();
+      putSyncedEntry(sourceStore, id, 1, body);
+      importBytes(store, createBackupBytes(sourceStore));
+    }
+
+    expect(listBodies(store)).toEqual(['First backup', 'Second backup', 'Stored']);
   });
 
   it('pauses a restored habit when 20 are active', () => {

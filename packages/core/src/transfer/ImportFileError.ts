@@ -11,11 +11,12 @@ export type ImportFileErrorCode =
   | 'corruptFile'
   | 'newerVersion'
   | 'missingColumn'
+  | 'emptyCell'
   | 'invalidValue';
 
 interface CsvLocation {
   path: string;
-  /** The invalid cell, or the name of the missing column. */
+  /** The cell for `invalidValue`, and otherwise the name of the column. */
   value: string;
 }
 

@@ -1,5 +1,6 @@
-import { deriveConflictCopyId, type LiveRecord, type SyncRecord } from '../records';
+import type { LiveRecord, SyncRecord } from '../records';
 import { mergeRecord } from '../sync';
+import { createConflictCopy } from '../sync/conflictCopy';
 
 const BACKUP_DEVICE_ID = 'backup';
 const LOCAL_DEVICE_ID = 'local';
@@ -31,10 +32,9 @@ export function mergeBackupRecord(
   );
   return {
     record: outcome === 'applied' ? replacement : null,
-    // One version can lose first as the stored record and later from a backup. It gets one copy.
-    conflictCopy: conflictCopy && {
-      ...conflictCopy,
-      id: deriveConflictCopyId(backupRecord.id, conflictCopy.updatedAt, BACKUP_DEVICE_ID),
-    },
+    // A version can lose as the stored record and later from a backup. One deviceId gives one copy.
+    conflictCopy:
+      conflictCopy &&
+      createConflictCopy({ ...conflictCopy, id: backupRecord.id }, BACKUP_DEVICE_ID),
   };
 }

@@ -10,7 +10,7 @@ const SKIP_REASONS = [
   'amount',
   'note',
 ] as const;
-export type SkipReason = (typeof SKIP_REASONS)[number];
+type SkipReason = (typeof SKIP_REASONS)[number];
 
 /** The number of source items, or parts of them, that an import omits for one reason. */
 export interface SkippedItem {

@@ -69,7 +69,7 @@ describe('export', () => {
     expect(device.fileTransfer.textsByUri.size).toBe(0);
   });
 
-  it('reports a full disk and leaves no partial file', async () => {
+  it('shows an error when the disk is full', async () => {
     silenceWarnings();
     const { fileTransfer } = await openSettings();
     fileTransfer.isDiskFull = true;
@@ -77,6 +77,15 @@ describe('export', () => {
     await pressButton('Save a backup');
 
     expect(screen.getByText(/The file couldn’t be shared/)).toBeOnTheScreen();
+  });
+
+  it('leaves no partial file when the disk is full', async () => {
+    silenceWarnings();
+    const { fileTransfer } = await openSettings();
+    fileTransfer.isDiskFull = true;
+
+    await pressButton('Save a backup');
+
     expect(fileTransfer.textsByUri.size).toBe(0);
   });
 });

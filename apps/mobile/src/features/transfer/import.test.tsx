@@ -150,6 +150,7 @@ describe('import errors', () => {
       /“5\/1\/27” in 001 Habit 1\/Checkmarks.csv/,
       buildLoopArchive([{ checkmarks: [['5/1/27', 'NO']] }]),
     ],
+    [/has nothing in the “Value” column/, buildLoopArchive([{ checkmarks: [['2027-01-05', '']] }])],
   ])('shows "%s" and writes nothing', async (expectedMessage, bytes) => {
     await selectFile(bytes);
 

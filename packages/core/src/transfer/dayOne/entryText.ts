@@ -27,7 +27,7 @@ function hasEscapes({ text, creationOSName }: DayOneEntry, exportVersion: unknow
   return isFromAppleApp || ESCAPED_SENTENCE_END_PATTERN.test(text ?? '');
 }
 
-function cleanText(entry: DayOneEntry, exportVersion: unknown): string {
+function normalizeText(entry: DayOneEntry, exportVersion: unknown): string {
   const text = (entry.text ?? '')
     .replace(/\r\n?|\u2028/g, '\n')
     .replace(MEDIA_LINE_PATTERN, '')
@@ -53,7 +53,7 @@ function appendTags(body: string, tags: readonly string[]): string {
 
 /** Returns the text of each journal entry that `entry` becomes: none if it has no visible text. */
 export function convertEntryText(entry: DayOneEntry, exportVersion: unknown): JournalText[] {
-  const text = cleanText(entry, exportVersion);
+  const text = normalizeText(entry, exportVersion);
   if (!VISIBLE_CHARACTER_PATTERN.test(text)) {
     return [];
   }

@@ -4,6 +4,12 @@ import type * as z from 'zod';
 import { ImportFileError } from '../ImportFileError';
 import type { SourceFile } from '../sourceFiles';
 
+/** Loop 2.3.1 renamed the frequency columns. */
+const RENAMED_COLUMN_KEYS = new Map([
+  ['numrepetitions', 'frequencynumerator'],
+  ['interval', 'frequencydenominator'],
+]);
+
 /** Returns the non-blank rows of `file`, with trimmed cells. */
 export function parseCsvRows({ text }: SourceFile): string[][] {
   const { data, errors } = Papa.parse<string[]>(text.replace(/\r\n?/g, '\n'), {
@@ -18,7 +24,8 @@ export function parseCsvRows({ text }: SourceFile): string[][] {
 
 /** Maps "Target Type" to "targettype", and "Archived?" to "archived". */
 export function toColumnKey(headerCell: string): string {
-  return headerCell.toLowerCase().replace(/[^a-z0-9]/g, '');
+  const key = headerCell.toLowerCase().replace(/[^a-z0-9]/g, '');
+  return RENAMED_COLUMN_KEYS.get(key) ?? key;
 }
 
 /** Validates the rows after the header. `rowSchema` receives each as an object by column key. */
@@ -37,9 +44,13 @@ export function parseCsvTable<Row>(
       return result.data;
     }
     const columnKey = String(result.error.issues[0]?.path[0]);
+    const columnName = header[columnKeys.indexOf(columnKey)];
+    if (columnName === undefined) {
+      throw new ImportFileError('missingColumn', { path, value: columnKey });
+    }
     const cell = cellsByKey[columnKey];
-    throw cell === undefined
-      ? new ImportFileError('missingColumn', { path, value: columnKey })
-      : new ImportFileError('invalidValue', { path, value: cell });
+    throw cell
+      ? new ImportFileError('invalidValue', { path, value: cell })
+      : new ImportFileError('emptyCell', { path, value: columnName });
   });
 }

@@ -2,13 +2,7 @@ import * as z from 'zod';
 
 import { ImportFileError } from '../ImportFileError';
 import type { SourceFile } from '../sourceFiles';
-import { parseCsvRows, parseCsvTable, toColumnKey } from './csvTable';
-
-/** Loop 2.3.1 renamed the frequency columns. */
-const RENAMED_COLUMN_KEYS = new Map([
-  ['numrepetitions', 'frequencynumerator'],
-  ['interval', 'frequencydenominator'],
-]);
+import { parseCsvRows, parseCsvTable } from './csvTable';
 
 const frequencyTermSchema = z.string().transform(Number).pipe(z.int().positive());
 
@@ -21,8 +15,16 @@ const habitRowSchema = z
     frequencydenominator: frequencyTermSchema,
     question: z.string().default(''),
     description: z.string().default(''),
-    type: z.string().toUpperCase().default(''),
-    targettype: z.string().toUpperCase().default(''),
+    type: z
+      .string()
+      .toUpperCase()
+      .pipe(z.enum(['', 'YES_NO', 'NUMERICAL']))
+      .default(''),
+    targettype: z
+      .string()
+      .toUpperCase()
+      .pipe(z.enum(['', 'AT_LEAST', 'AT_MOST']))
+      .default(''),
     targetvalue: z
       .string()
       .transform((cell) => Number(cell.replace(',', '.')))
@@ -44,10 +46,9 @@ const habitRowSchema = z
 export type HabitRow = z.infer<typeof habitRowSchema>;
 
 export function parseHabitRows(file: SourceFile): HabitRow[] {
-  const [header, ...rows] = parseCsvRows(file);
-  if (!header) {
+  const rows = parseCsvRows(file);
+  if (rows.length === 0) {
     throw new ImportFileError('corruptFile');
   }
-  const columnKeys = header.map(toColumnKey).map((key) => RENAMED_COLUMN_KEYS.get(key) ?? key);
-  return parseCsvTable(file.path, [columnKeys, ...rows], habitRowSchema);
+  return parseCsvTable(file.path, rows, habitRowSchema);
 }

@@ -93,6 +93,18 @@ describe('parseLoopExport', () => {
     );
   });
 
+  it.each(['Type', 'Target Type'])('refuses an unknown value in the column %s', (columnName) => {
+    expect(() => parseHabits([{ [columnName]: 'Other' }])).toThrow(
+      new ImportFileError('invalidValue', { path: 'Habits.csv', value: 'Other' }),
+    );
+  });
+
+  it('names the column of a required cell that is empty', () => {
+    expect(() =>
+      parseLoopExport(zipTexts({ 'Habits.csv': `${LEGACY_HEADER}\n001,Swim,,,3,,#039BE5` })),
+    ).toThrow(new ImportFileError('emptyCell', { path: 'Habits.csv', value: 'Interval' }));
+  });
+
   it('refuses Habits.csv without a required column', () => {
     expect(() =>
       parseLoopExport(zipTexts({ 'Habits.csv': 'Position,Color\n001,#039BE5' })),
