@@ -3,7 +3,7 @@ export const MAX_SCORED_ENTRIES_PER_DAY = 2;
 const POINTS_PER_LEVEL = 100;
 
 export const POINT_SOURCES = ['book', 'episode', 'exercise', 'journalEntry', 'checkIn'] as const;
-export type PointSource = (typeof POINT_SOURCES)[number];
+type PointSource = (typeof POINT_SOURCES)[number];
 
 export const POINTS_PER_RECORD: Record<PointSource, number> = {
   book: 50,
