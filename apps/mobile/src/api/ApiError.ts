@@ -7,7 +7,7 @@ export class ApiError extends Error {
   /** Null if no response arrived: the device is offline or the request timed out. */
   readonly status: number | null;
   readonly retryAfterMs: number | null;
-  private readonly code: string | undefined;
+  readonly code: string | undefined;
 
   constructor({ config, response, message }: AxiosError) {
     super(`${config?.method?.toUpperCase()} ${config?.url}: ${message}`);
@@ -16,12 +16,12 @@ export class ApiError extends Error {
     this.retryAfterMs = Number(response?.headers['retry-after']) * 1000 || null;
     this.code = errorResponseSchema.safeParse(response?.data).data?.error.code;
   }
-
-  hasCode(code: ApiErrorCode): boolean {
-    return this.code === code;
-  }
 }
 
 export function isConnectionError(error: unknown): boolean {
   return error instanceof ApiError && error.status === null;
+}
+
+export function hasApiErrorCode(error: unknown, code: ApiErrorCode): boolean {
+  return error instanceof ApiError && error.code === code;
 }

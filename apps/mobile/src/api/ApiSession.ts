@@ -2,7 +2,7 @@ import type { SessionResponse } from '@portico/core';
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
 
 import type { TokenStorage } from '../platform/tokenStorage';
-import { ApiError } from './ApiError';
+import { hasApiErrorCode } from './ApiError';
 import { refreshSession } from './authApi';
 import { sendRequest } from './httpClient';
 
@@ -22,10 +22,6 @@ interface ApiSessionOptions {
   onTokensInvalid: (reason: 'tokenRefused' | 'tokenMissing') => void;
 }
 
-function isUnauthorized(error: unknown): boolean {
-  return error instanceof ApiError && error.hasCode('unauthorized');
-}
-
 /** The authenticated requests of one sign-in. After it ends, none is sent and none resolves. */
 export class ApiSession {
   private readonly abortController = new AbortController();
@@ -39,7 +35,7 @@ export class ApiSession {
     try {
       return await this.sendWithAccessToken(request);
     } catch (error) {
-      if (!isUnauthorized(error)) {
+      if (!hasApiErrorCode(error, 'unauthorized')) {
         throw error;
       }
       await this.refreshTokens();
@@ -98,7 +94,7 @@ export class ApiSession {
       );
       await tokenStorage.writeTokens(tokens);
     } catch (error) {
-      if (isUnauthorized(error)) {
+      if (hasApiErrorCode(error, 'unauthorized')) {
         onTokensInvalid('tokenRefused');
       }
       throw error;

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 
-import { ApiError, isConnectionError } from '../../api/ApiError';
+import { ApiError, hasApiErrorCode, isConnectionError } from '../../api/ApiError';
 
 const DESCRIBED_ERROR_CODES = ['code_invalid', 'code_expired', 'mail_unavailable'] as const;
 
@@ -19,9 +19,9 @@ export function describeAccountError(t: TFunction, error: Error): string {
   if (isConnectionError(error)) {
     return t('account.errors.connection');
   }
-  if (error.hasCode('rate_limited') && error.retryAfterMs !== null) {
+  if (hasApiErrorCode(error, 'rate_limited') && error.retryAfterMs !== null) {
     return describeRetryDelay(t, error.retryAfterMs);
   }
-  const code = DESCRIBED_ERROR_CODES.find((describedCode) => error.hasCode(describedCode));
+  const code = DESCRIBED_ERROR_CODES.find((describedCode) => hasApiErrorCode(error, describedCode));
   return t(`account.errors.${code ?? 'unexpected'}`);
 }

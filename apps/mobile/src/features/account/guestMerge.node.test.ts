@@ -13,7 +13,7 @@ import {
   verifyEmail,
 } from '../../../test/sync/serverClients';
 import { setUpClient, setUpClientPair, setUpSharedEntry } from '../../../test/sync/setUpClients';
-import { listEntries, listEntryBodies } from '../../../test/sync/storeContents';
+import { editEntry, listEntries, listEntryBodies } from '../../../test/sync/storeContents';
 import type { LocalStore } from '../../db/LocalStore';
 import { deleteRecord, putRecords } from '../../db/recordRepository';
 import { getSettings, updateSettings } from '../../db/settingsRepository';
@@ -103,6 +103,18 @@ describe('a guest who signs in', () => {
     await second.engine.syncRecords();
 
     expect(listEntryBodies(second.store)).toEqual(['account']);
+  });
+
+  it('gets no conflict copy of an entry edited beside such a tombstone', async () => {
+    const { server, first, entryId } = await setUpSharedEntry();
+    await first.accountService.signOut();
+    editEntry(first.store, entryId, 'edited');
+    insertMorningTombstone(first.store);
+
+    await signInClient(server, first);
+    await first.engine.syncRecords();
+
+    expect(listEntryBodies(first.store)).toEqual(['edited']);
   });
 
   it('pushes the tombstone of a record that was synced before the sign-out', async () => {

@@ -1,7 +1,7 @@
 import type { PullResponse, SyncRecord } from '@portico/core';
 import { createStore } from 'zustand/vanilla';
 
-import { ApiError } from '../../api/ApiError';
+import { hasApiErrorCode } from '../../api/ApiError';
 import type { ApiSession } from '../../api/ApiSession';
 import { pullPage } from '../../api/syncApi';
 import { getDeviceValue, setDeviceValue } from '../../db/deviceValueRepository';
@@ -63,7 +63,7 @@ export class SyncEngine {
     try {
       await this.exchangeRecords(session);
     } catch (error) {
-      if (!(error instanceof ApiError && error.hasCode('cursor_invalid'))) {
+      if (!hasApiErrorCode(error, 'cursor_invalid')) {
         throw error;
       }
       queueFullSync(this.store);

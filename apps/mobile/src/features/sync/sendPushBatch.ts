@@ -1,7 +1,7 @@
 import type { PushRequest, PushResult } from '@portico/core';
 import chunk from 'lodash/chunk';
 
-import { ApiError } from '../../api/ApiError';
+import { ApiError, hasApiErrorCode } from '../../api/ApiError';
 import type { ApiSession } from '../../api/ApiSession';
 import { type PushPath, pushRecords } from '../../api/syncApi';
 import { logWarning } from '../../logger';
@@ -16,7 +16,7 @@ function isPermanentFailure(error: ApiError): boolean {
     status >= 400 &&
     status < 500 &&
     !RETRYABLE_CLIENT_ERROR_STATUSES.includes(status) &&
-    !error.hasCode('cursor_invalid')
+    !hasApiErrorCode(error, 'cursor_invalid')
   );
 }
 
