@@ -1,6 +1,7 @@
 import { setTimeout as waitForTimeout } from 'node:timers/promises';
 
 import { SIGN_IN_CODE_RESEND_INTERVAL_MS } from '@portico/core';
+import { notifyManager } from '@tanstack/react-query';
 import { screen } from '@testing-library/react-native';
 
 import { startTestServer, type TestServer } from '../../../api/test/startTestServer';
@@ -22,6 +23,7 @@ export function startServerForApp(): Promise<TestServer> {
   });
   // Responses update the app at arbitrary times, which no `act` scope can enclose.
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  notifyManager.setNotifyFunction((notify) => notify());
   return startTestServer();
 }
 

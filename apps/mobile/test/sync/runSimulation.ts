@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import times from 'lodash/times';
 import { assert, vi } from 'vitest';
 
-import { isConnectionError } from '../../src/api/ApiError';
+import { hasApiErrorCode, isConnectionError } from '../../src/api/ApiError';
 import { getDeviceValue } from '../../src/db/deviceValueRepository';
 import { ACCOUNT } from '../../src/db/identityRepository';
 import type { LocalStore } from '../../src/db/LocalStore';
@@ -59,6 +59,9 @@ export async function runSimulation(
   }
 
   function toRequestHandler(device: Device, outcome: RequestOutcome): RequestHandler {
+    if (outcome === 'serverRestored') {
+      return runBeforeResponse(restoreBackup);
+    }
     return typeof outcome === 'string'
       ? HANDLERS_BY_OUTCOME[outcome]
       : runBeforeResponse(() => user.applyEdit(device.store, device.installId, outcome));
@@ -70,7 +73,8 @@ export async function runSimulation(
     try {
       await device.engine.syncRecords();
     } catch (error) {
-      if (!isConnectionError(error)) {
+      // A second restore during one attempt fails that attempt, which the app then repeats.
+      if (!isConnectionError(error) && !hasApiErrorCode(error, 'cursor_invalid')) {
         throw error;
       }
     }

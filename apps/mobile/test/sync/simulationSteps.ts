@@ -16,8 +16,9 @@ export interface EditAction {
   entryIndex: number;
 }
 
-/** An `EditAction` runs while the response is in flight. */
-export type RequestOutcome = 'delivered' | 'requestLost' | 'responseLost' | EditAction;
+/** An `EditAction` or a restore happens while the response is in flight. */
+export type RequestOutcome =
+  'delivered' | 'requestLost' | 'responseLost' | 'serverRestored' | EditAction;
 
 type Action =
   | EditAction
@@ -40,14 +41,6 @@ const editAction = fc.record<EditAction>({
   entryIndex: fc.nat(7),
 });
 
-const syncAction = fc.record({
-  kind: fc.constant('sync'),
-  requestOutcomes: fc.array(
-    fc.oneof(fc.constant('delivered'), fc.constantFrom('requestLost', 'responseLost'), editAction),
-    { maxLength: 3 },
-  ),
-});
-
 const deviceAction = fc.oneof(
   fc.record({
     kind: fc.constant('skewClock'),
@@ -63,6 +56,17 @@ export function buildStepsArbitrary({
 }: {
   hasRestores: boolean;
 }): fc.Arbitrary<Step[]> {
+  const restoreWeight = hasRestores ? 1 : 0;
+  const requestOutcome = fc.oneof(
+    fc.constant('delivered'),
+    fc.constantFrom('requestLost', 'responseLost'),
+    editAction,
+    { arbitrary: fc.constant('serverRestored'), weight: restoreWeight },
+  );
+  const syncAction = fc.record({
+    kind: fc.constant('sync'),
+    requestOutcomes: fc.array(requestOutcome, { maxLength: 3 }),
+  });
   const step = fc.record<Step>({
     deviceIndex: fc.nat(DEVICE_COUNT - 1),
     // An elapsed time of 0 gives two devices the same `updatedAt`.
@@ -71,7 +75,7 @@ export function buildStepsArbitrary({
       { arbitrary: editAction, weight: 5 },
       { arbitrary: syncAction, weight: 5 },
       { arbitrary: deviceAction, weight: 2 },
-      { arbitrary: restoreAction, weight: hasRestores ? 1 : 0 },
+      { arbitrary: restoreAction, weight: restoreWeight },
     ),
   });
   return fc.array(step, { maxLength: 60, size: 'max' });
