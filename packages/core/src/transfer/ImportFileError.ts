@@ -9,6 +9,8 @@ export type ImportFileErrorCode =
   | 'databaseFile'
   /** A truncated or corrupt archive, JSON document or CSV file. */
   | 'corruptFile'
+  /** Text that is not UTF-8. */
+  | 'invalidEncoding'
   | 'newerVersion'
   | 'missingColumn'
   | 'emptyCell'

@@ -1,4 +1,4 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { strToU8, Zip, ZipDeflate, zipSync } from 'fflate';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 
@@ -156,6 +156,14 @@ describe('file errors', () => {
       'an unterminated CSV quote',
       'corruptFile',
       zipTexts({ 'Habits.csv': 'Position,Name\n001,"Read' }),
+    ],
+    ['a JPEG', 'unknownFormat', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
+    ['JSON truncated inside a character', 'corruptFile', strToU8('{"text":"é').slice(0, -1)],
+    ['UTF-16 JSON', 'invalidEncoding', Buffer.from(`\ufeff${BACKUP_TEXT}`, 'utf16le')],
+    [
+      'a Windows-1252 CSV file',
+      'invalidEncoding',
+      zipSync({ 'Habits.csv': Buffer.from('Position,Name\n001,Meditação', 'latin1') }),
     ],
     ['a newer backup', 'newerVersion', strToU8('{"format":"portico-backup","version":2}')],
     [

@@ -1,6 +1,6 @@
-import { strFromU8, type UnzipFileFilter, type Unzipped, unzipSync } from 'fflate';
+import { type UnzipFileFilter, type Unzipped, unzipSync } from 'fflate';
 
-import { ImportFileError } from './ImportFileError';
+import { ImportFileError, type ImportFileErrorCode } from './ImportFileError';
 
 /** Applies to the selected file, and again to the expanded text files of an archive. */
 export const MAX_IMPORT_MEGABYTE_COUNT = 200;
@@ -36,6 +36,15 @@ function unzipArchive(archive: Uint8Array, filter: UnzipFileFilter): Unzipped {
   }
 }
 
+function decodeText(bytes: Uint8Array, errorCode: ImportFileErrorCode): string {
+  try {
+    // `stream` accepts a file truncated inside a character, which its parser then reports.
+    return new TextDecoder('utf-8', { fatal: true }).decode(bytes, { stream: true });
+  } catch {
+    throw new ImportFileError(errorCode);
+  }
+}
+
 /** Reads only the central directory. fflate never expands a file beyond the size declared there. */
 function getExpandedByteCount(archive: Uint8Array): number {
   let byteCount = 0;
@@ -54,7 +63,7 @@ function extractSourceFiles(archive: Uint8Array): SourceFile[] {
   return Object.entries(bytesByPath).map(([path, bytes]) => ({
     // Windows PowerShell writes backslash separators.
     path: path.replaceAll('\\', '/'),
-    text: strFromU8(bytes),
+    text: decodeText(bytes, 'invalidEncoding'),
   }));
 }
 
@@ -68,9 +77,11 @@ export function readSourceFiles(bytes: Uint8Array): SourceFile[] {
   if (signature === SQLITE_SIGNATURE) {
     throw new ImportFileError('databaseFile');
   }
-  return signature.startsWith(ZIP_SIGNATURE)
-    ? extractSourceFiles(bytes)
-    : [{ path: '', text: strFromU8(bytes) }];
+  if (signature.startsWith(ZIP_SIGNATURE)) {
+    return extractSourceFiles(bytes);
+  }
+  const isJson = signature.includes('{');
+  return [{ path: '', text: decodeText(bytes, isJson ? 'invalidEncoding' : 'unknownFormat') }];
 }
 
 /** Parses each file that is named `.json` or starts like a JSON object. */
