@@ -48,7 +48,7 @@ describe('searchContent', () => {
     expect(isInPassage.lastIndexOf(true)).toBeLessThan(isInPassage.indexOf(false));
   });
 
-  it.each(['6.54', '6:54', ' 6 54 '])(
+  it.each(['6.54', '6:54', ' 6 54 ', 'Meditations 6.54', 'Book 6, section 54'])(
     'resolves the reference "%s" to its section and quote',
     (query) => {
       expect(searchIds({ query })).toEqual(['6.54', '6.54-a']);
@@ -57,6 +57,12 @@ describe('searchContent', () => {
 
   it.each(['13.1', '*', 'zzzz'])('returns nothing for %s', (query) => {
     expect(searchIds({ query })).toEqual([]);
+  });
+
+  it('matches no misattributed saying on articles and pronouns alone', () => {
+    const results = searchContent(loadContent('pt'), { query: 'E o que é', scope: 'quotes' });
+
+    expect(results.map(({ kind }) => kind)).not.toContain('misattribution');
   });
 
   it('searches the full text in the sections scope', () => {

@@ -16,11 +16,15 @@ export interface ContentFilter {
   bookId?: number;
 }
 
-const REFERENCE_PATTERN = /^(\d{1,2})\s*[.,: ]\s*(\d{1,2})$/;
+/** Matches "4.3", "Meditations 4:3" and "Book 4, section 3". */
+const REFERENCE_PATTERN = /^\D*(\d{1,2})\D+(\d{1,2})\D*$/;
 
 // A saying is usually half remembered, so most of a long enough query must match, not all of it.
 const MIN_SAYING_WORD_COUNT = 3;
 const MIN_SAYING_MATCH_RATIO = 0.8;
+// Articles and pronouns occur in most sayings, so a match also needs longer words.
+const MIN_KEYWORD_LENGTH = 4;
+const MIN_KEYWORD_COUNT = 2;
 
 function containsAllWords(foldedText: string, words: readonly string[]): boolean {
   return words.every((word) => findTermIndex(foldedText, word) !== -1);
@@ -37,16 +41,24 @@ function findByReference(content: ContentPackage, sectionId: string): SearchResu
     : [];
 }
 
+function matchesSaying(foldedSaying: string, words: readonly string[]): boolean {
+  if (extractSearchWords(foldedSaying).join(' ').includes(words.join(' '))) {
+    return true;
+  }
+  const matchedWords = words.filter((word) => findTermIndex(foldedSaying, word) !== -1);
+  const keywords = matchedWords.filter((word) => word.length >= MIN_KEYWORD_LENGTH);
+  return (
+    keywords.length >= MIN_KEYWORD_COUNT &&
+    matchedWords.join('').length >= words.join('').length * MIN_SAYING_MATCH_RATIO
+  );
+}
+
 function findMisattributions(content: ContentPackage, words: readonly string[]): SearchResult[] {
   if (words.length < MIN_SAYING_WORD_COUNT) {
     return [];
   }
   return content.misattributions
-    .filter(({ saying }) => {
-      const foldedSaying = foldText(saying);
-      const matchedWords = words.filter((word) => findTermIndex(foldedSaying, word) !== -1);
-      return matchedWords.join('').length >= words.join('').length * MIN_SAYING_MATCH_RATIO;
-    })
+    .filter(({ saying }) => matchesSaying(foldText(saying), words))
     .map((item) => ({ kind: 'misattribution', item }));
 }
 
