@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { Role } from 'react-native';
 
+import { TAB_ROLE } from '../src/components/tabRole';
 import { flushUpdates } from './clock';
 
 export async function pressControl(role: Role, name: string | RegExp): Promise<void> {
@@ -13,7 +14,7 @@ export function pressButton(name: string | RegExp): Promise<void> {
 }
 
 export function openTab(name: string): Promise<void> {
-  return pressControl('tab', name);
+  return pressControl(TAB_ROLE, name);
 }
 
 /** Replaces the text of the input with the accessible name `label`. */

@@ -1,9 +1,9 @@
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import { createThemedStyles } from '../theme';
-import { ModalsSuspendedContext } from './ModalsSuspendedContext';
+import { CoverableView } from './CoverableView';
 import { useModalRegistration } from './openModalStore';
 
 interface ModalLayerProps {
@@ -21,27 +21,30 @@ export function ModalLayer({
   children,
 }: ModalLayerProps): ReactElement {
   const styles = useStyles();
-  const isSuspended = useContext(ModalsSuspendedContext);
   useModalRegistration(isVisible);
   const animationType = useReducedMotion() ? 'none' : 'fade';
   return (
     <Modal
+      testID="modal-layer"
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      visible={isVisible && !isSuspended}
+      visible={isVisible}
       animationType={animationType}
       onRequestClose={onClose}
     >
-      <View style={[styles.scrim, { justifyContent: alignment }]} onAccessibilityEscape={onClose}>
-        <Pressable
-          accessible={false}
-          focusable={false}
-          style={StyleSheet.absoluteFill}
-          onPress={onClose}
-        />
-        {children}
-      </View>
+      {/* A native modal is above the app's own cover. Hiding it under a share sheet fails on iOS. */}
+      <CoverableView>
+        <View style={[styles.scrim, { justifyContent: alignment }]} onAccessibilityEscape={onClose}>
+          <Pressable
+            accessible={false}
+            focusable={false}
+            style={StyleSheet.absoluteFill}
+            onPress={onClose}
+          />
+          {children}
+        </View>
+      </CoverableView>
     </Modal>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { createThemedStyles, radius, spacing } from '../theme';
+import { TAB_ROLE } from './tabRole';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -24,7 +25,7 @@ export function SegmentedControl<Value extends string | number>({
         return (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             label={option.label}
             aria-selected={isSelected}
             onPress={() => onChange(option.value)}

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { TAB_ROLE } from '../components/tabRole';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { DockedPlayer } from '../features/podcast/components/DockedPlayer';
@@ -45,7 +46,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               label={label}
               aria-selected={isSelected}
               onPress={() => selectTab(route.key, name)}

@@ -13,8 +13,6 @@ export class FakeAudioPlayer implements AudioPlayer {
   positionSec = 0;
   rate = 1;
   isPlaying = false;
-  /** The event that answers the next requests to play. */
-  playOutcome: 'playing' | 'buffering' | 'failed' = 'playing';
   private readonly listeners = new Set<AudioEventListener>();
 
   playSource(source: AudioSource, positionSec: number): void {
@@ -29,7 +27,7 @@ export class FakeAudioPlayer implements AudioPlayer {
   }
 
   resumePlayback(): void {
-    this.emitEvent({ type: this.playOutcome });
+    this.emitEvent({ type: 'playing' });
   }
 
   pausePlayback(): void {

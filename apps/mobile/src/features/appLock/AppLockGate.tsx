@@ -1,21 +1,15 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { ModalsSuspendedContext } from '../../components/ModalsSuspendedContext';
+import { AppCoverContext, CoverableView } from '../../components/CoverableView';
 import { LockCover } from './components/LockCover';
 import { useAppLock } from './hooks/useAppLock';
 
-/** Covers `children` without unmounting them, so navigation state and typed text survive the lock. */
 export function AppLockGate({ children }: PropsWithChildren): ReactElement {
   const { isLocked, isCovered, requestUnlock } = useAppLock();
+  const cover = isCovered ? <LockCover isLocked={isLocked} onUnlockPress={requestUnlock} /> : null;
   return (
-    <ModalsSuspendedContext value={isLocked}>
-      <View aria-hidden={isCovered} collapsable={false} style={styles.content}>
-        {children}
-      </View>
-      {isCovered && <LockCover isLocked={isLocked} onUnlockPress={requestUnlock} />}
-    </ModalsSuspendedContext>
+    <AppCoverContext value={cover}>
+      <CoverableView>{children}</CoverableView>
+    </AppCoverContext>
   );
 }
-
-const styles = StyleSheet.create({ content: { flex: 1 } });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { resumeAppAt, setAppState } from '../../../test/appState';
 import { advanceTime } from '../../../test/clock';
@@ -110,13 +110,14 @@ describe('enabled app lock', () => {
     expect(screen.getByLabelText('Your entry')).toHaveDisplayValue('Unfinished');
   });
 
-  it('removes an open sheet while locked', async () => {
+  it('covers an open sheet inside its native modal', async () => {
     await pressButton('Settings');
     await pressButton(/^Theme/);
 
     await resumeAppAt('2027-01-08T10:00Z');
 
-    expect(screen.queryByText('Aegean', { includeHiddenElements: true })).toBeNull();
+    const modal = within(screen.getByTestId('modal-layer', { includeHiddenElements: true }));
+    expect(modal.getByText('Portico is locked', { includeHiddenElements: true })).toBeOnTheScreen();
   });
 
   it('does not lock the user out after the device passcode is removed', async () => {

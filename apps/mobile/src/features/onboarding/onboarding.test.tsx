@@ -5,6 +5,7 @@ import { createTestDevice } from '../../../test/createTestDevice';
 import { TIME_PICKER_LABEL } from '../../../test/fakes/FakeTimePicker';
 import { enterText, pressButton, pressControl } from '../../../test/interactions';
 import { renderApp, restartApp } from '../../../test/renderApp';
+import { TAB_ROLE } from '../../components/tabRole';
 import { getSettings } from '../../db/settingsRepository';
 
 describe('onboarding', () => {
@@ -60,6 +61,6 @@ describe('onboarding', () => {
 
     await restartApp(device);
 
-    expect(screen.getByRole('tab', { name: 'Today' })).toBeSelected();
+    expect(screen.getByRole(TAB_ROLE, { name: 'Today' })).toBeSelected();
   });
 });

@@ -92,7 +92,7 @@ describe.each(['buffering', 'failed'] as const)(
     });
 
     it('keeps the position', () => {
-      expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 90 });
+      expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 90 });
     });
 
     it('asks for a connection in the mini-player', async () => {

@@ -91,7 +91,7 @@ describe('Episode screen', () => {
   it('seeks with the increment action of a screen reader', async () => {
     await playEpisode(10);
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
@@ -203,7 +203,7 @@ describe('resume', () => {
 
     await launchEpisodeScreen();
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ now: 120 });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ now: 120 });
   });
 
   it('does not write a position when an episode is only opened', async () => {

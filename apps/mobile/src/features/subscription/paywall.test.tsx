@@ -8,6 +8,7 @@ import { createTestDevice, type TestDevice } from '../../../test/createTestDevic
 import { pressButton, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
 import { silenceWarnings } from '../../../test/silenceWarnings';
+import { TAB_ROLE } from '../../components/tabRole';
 import { UnavailableBilling } from '../../platform/billing';
 import type { AppDependencies } from '../../platform/dependencies';
 
@@ -225,7 +226,7 @@ describe('paywall sheet', () => {
   it('hides the underlying screen from screen readers', async () => {
     await openLockedBook();
 
-    expect(screen.queryByRole('tab', { name: 'Library' })).toBeNull();
+    expect(screen.queryByRole(TAB_ROLE, { name: 'Library' })).toBeNull();
   });
 
   it('closes on the hardware back button', async () => {

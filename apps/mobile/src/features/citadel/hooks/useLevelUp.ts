@@ -2,7 +2,7 @@ import debounce from 'lodash/debounce';
 import { useContext, useEffect, useEffectEvent, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { ModalsSuspendedContext } from '../../../components/ModalsSuspendedContext';
+import { AppCoverContext } from '../../../components/CoverableView';
 import { useDeferredModalVisibility } from '../../../components/openModalStore';
 import { CITADEL_TOPICS, getCitadel } from '../../../db/citadelRepository';
 import { defineDeviceValue } from '../../../db/deviceValueRepository';
@@ -85,7 +85,7 @@ function useIsRestoringRecords(routeName: string | undefined): boolean {
 function useCanShowNotice(routeName: string | undefined): boolean {
   const [appState, setAppState] = useState(AppState.currentState);
   useAppStateListener(setAppState);
-  const isAppLocked = useContext(ModalsSuspendedContext);
+  const isAppLocked = useContext(AppCoverContext) !== null;
   const isPaywallOpen = usePaywallStore((state) => state.isOpen);
   const isEditorOpen = routeName === 'JournalEditor' || routeName === 'HabitEditor';
   return appState === 'active' && !isAppLocked && !isPaywallOpen && !isEditorOpen;

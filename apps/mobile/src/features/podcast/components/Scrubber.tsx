@@ -38,7 +38,8 @@ export function Scrubber({ episode }: { episode: Episode }): ReactElement {
   return (
     <View
       accessible
-      role="slider"
+      // role="slider" gets no adjustable trait on iOS.
+      accessibilityRole="adjustable"
       aria-label={t('podcast.player.position')}
       aria-valuemin={0}
       aria-valuemax={durationSec}
