@@ -1,5 +1,6 @@
 import {
   applyHabitChanges,
+  getCalendarYear,
   type ImportContent,
   type ImportWrites,
   type LiveRecord,
@@ -7,6 +8,9 @@ import {
   mergeBackupRecord,
   toCalendarDate,
 } from '@portico/core';
+import groupBy from 'lodash/groupBy';
+import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 
 import { isCheckInDone } from './checkInRepository';
 import { listHabits } from './habitRepository';
@@ -15,6 +19,18 @@ import { getRecord, getRecordVersion } from './recordRepository';
 
 export interface PlannedWrites extends ImportWrites {
   isPausedByLimit: boolean;
+}
+
+/**
+ * Orders by year and then by id, so that one batch changes few pages of the date and id indexes.
+ * Habits come last, so that an interrupted import leaves none with an incomplete history.
+ */
+export function orderImportRecords(records: readonly LiveRecord[]): LiveRecord[] {
+  const [habitRecords, otherRecords] = partition(records, ({ type }) => type === 'habit');
+  const recordsByYear = groupBy(otherRecords, ({ data }) =>
+    'date' in data ? getCalendarYear(data.date) : 'undated',
+  );
+  return [...Object.values(recordsByYear).flatMap((group) => sortBy(group, 'id')), ...habitRecords];
 }
 
 /** A record from another app is added once. A stored version or tombstone always stays. */

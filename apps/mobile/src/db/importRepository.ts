@@ -13,9 +13,8 @@ import {
 } from '@portico/core';
 import compact from 'lodash/compact';
 import noop from 'lodash/noop';
-import partition from 'lodash/partition';
 
-import { createImportPlanner, type PlannedWrites } from './importPlanner';
+import { createImportPlanner, orderImportRecords, type PlannedWrites } from './importPlanner';
 import { type ChangeTopic, LocalStore } from './LocalStore';
 import { getRecordVersion, putRecords } from './recordRepository';
 
@@ -65,9 +64,7 @@ function* processImport(
   };
   const planWrites = createImportPlanner(store, request.content);
   const records = listImportRecords(request, toCalendarDate(Date.now()));
-  // Habits come last, so that an interrupted import leaves none with an incomplete history.
-  const [habitRecords, otherRecords] = partition(records, ({ type }) => type === 'habit');
-  yield* processInBatches([...otherRecords, ...habitRecords], (batch) => {
+  yield* processInBatches(orderImportRecords(records), (batch) => {
     const plans = batch.map(planWrites);
     writeBatch(plans.flatMap(({ record, conflictCopy }) => compact([record, conflictCopy])));
     plans.forEach((plan) => addToCounts(counts, plan));

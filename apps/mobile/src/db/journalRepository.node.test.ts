@@ -25,6 +25,11 @@ describe('journal search', () => {
     ['second first', 'first, then second'],
     ["don't", "I don't know"],
     ["don't", 'I don’t know'],
+    ["d'agua", 'Copo D’água'],
+    ['ᦺᦑᦟᦹᧉ', 'ᦺᦑᦟᦹᧉ'],
+    ['ᦟᦲᧅ', 'ᦟᦲᧅ'],
+    ['_', 'snake_case'],
+    ['!', 'At last!'],
     ['"', 'He said "no"'],
     ['%', 'About 50% done'],
     ['50%', 'About 50% done'],
@@ -38,6 +43,12 @@ describe('journal search', () => {
     insertJournalEntry(store, { body: 'Unrelated text of 500 words' });
 
     expect(searchBodies(query)).toEqual([body]);
+  });
+
+  it('does not match the separated parts of a contraction', () => {
+    insertJournalEntry(store, { body: "John said it's late" });
+
+    expect(searchBodies("John's")).toEqual([]);
   });
 
   it('matches the title', () => {

@@ -1,13 +1,9 @@
-import {
-  type CalendarDate,
-  extractSearchSymbols,
-  extractSearchWords,
-  type JournalEntryType,
-} from '@portico/core';
+import type { CalendarDate, JournalEntryType } from '@portico/core';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import memoize from 'lodash/memoize';
 
 import { cacheStatements } from './database';
+import { SEARCH_CONDITIONS, toSearchValues } from './journalSearch';
 import type { LocalStore } from './LocalStore';
 import { journalEntries } from './schema/journal';
 
@@ -31,19 +27,12 @@ export interface JournalPage {
 
 export const JOURNAL_PAGE_SIZE = 30;
 
-const { rowId, date, createdAt, title, body } = journalEntries;
+const { rowId, date, createdAt } = journalEntries;
 
 const FILTER_CONDITIONS = {
   type: eq(journalEntries.type, sql.placeholder('type')),
   quoteId: eq(journalEntries.quoteId, sql.placeholder('quoteId')),
-  // The unary plus makes SQLite walk the date index and stop at the limit. Without it, SQLite
-  // reads and sorts every matching row.
-  words: sql`+${rowId} in (select rowid from journal_search where journal_search match ${sql.placeholder('words')})`,
-  // The FTS5 tokenizer drops punctuation and emoji, so those are matched as substrings.
-  symbols: sql`not exists (
-    select 1 from json_each(${sql.placeholder('symbols')})
-    where instr(${body}, value) = 0 and instr(coalesce(${title}, ''), value) = 0
-  )`,
+  ...SEARCH_CONDITIONS,
 } satisfies Record<string, SQL>;
 
 type ConditionName = keyof typeof FILTER_CONDITIONS;
@@ -65,29 +54,13 @@ const getStatements = cacheStatements((database) => ({
   ),
 }));
 
-function toConditionValues({
-  query = '',
-  type,
-  quoteId,
-}: JournalFilter): Record<ConditionName, string | undefined> {
-  const words = extractSearchWords(query);
-  const symbols = extractSearchSymbols(query);
-  return {
-    type,
-    quoteId,
-    // Quoting makes each word a literal prefix term, never an FTS5 operator.
-    words: words.length > 0 ? words.map((word) => `"${word}"*`).join(' ') : undefined,
-    symbols: symbols.length > 0 ? JSON.stringify(symbols) : undefined,
-  };
-}
-
 /** Returns one page of the entries that match `filter`, newest first. */
 export function listJournalEntries(
   store: LocalStore,
   filter: JournalFilter = {},
   cursor: JournalCursor | null = null,
 ): JournalPage {
-  const values = toConditionValues(filter);
+  const values = { ...filter, ...toSearchValues(filter.query ?? '') };
   const firstCursor = {
     date: filter.maxDate ?? '9999-12-31',
     createdAt: Number.MAX_SAFE_INTEGER,

@@ -14,7 +14,7 @@ export const recordVersions = sqliteTable(
     type: text('type').$type<RecordType>().notNull(),
     id: text('id').notNull(),
     updatedAt: integer('updated_at').notNull(),
-    /** The server version that the local version derives from. Null if never synced, 1 if imported. */
+    /** The server version this one derives from: null if never synced, 1 if imported, 0 if unknown. */
     baseUpdatedAt: integer('base_updated_at'),
     deleted: integer('deleted', { mode: 'boolean' }).notNull(),
     syncStatus: text('sync_status').$type<SyncStatus>().notNull(),
