@@ -1,10 +1,10 @@
-import { statSync } from 'node:fs';
+import { createReadStream, statSync } from 'node:fs';
+import { ReadableStream } from 'node:stream/web';
 
 import type { Context } from 'hono';
 import parseRange, { type Range } from 'range-parser';
 
 import { ApiError } from './apiError';
-import { createFileBody } from './fileBody';
 
 const CACHE_CONTROL = 'public, max-age=86400';
 // The error results of range-parser.
@@ -60,7 +60,12 @@ function selectRange({ req: request }: Context, file: FileMetadata): Range | und
   return ranges === MALFORMED_RANGE || ranges.length > 1 ? undefined : ranges[0];
 }
 
-/** Sends a public file, with support for `Range` and conditional requests. */
+/** Opens the file on the first read, so a body that is discarded, as for HEAD, leaks nothing. */
+async function* readChunks(filePath: string, range?: Range): AsyncGenerator<Buffer> {
+  yield* createReadStream(filePath, range);
+}
+
+/** Streams a public file, with support for `Range` and conditional requests. */
 export function sendFile(context: Context, filePath: string, contentType: string): Response {
   const file = readFileMetadata(filePath);
   const cacheHeaders = {
@@ -80,5 +85,6 @@ export function sendFile(context: Context, filePath: string, contentType: string
     'Content-Length': String(range ? range.end - range.start + 1 : file.size),
     ...(range && { 'Content-Range': `bytes ${range.start}-${range.end}/${file.size}` }),
   };
-  return context.body(createFileBody(filePath, file, range), range ? 206 : 200, headers);
+  const body = ReadableStream.from(readChunks(filePath, range));
+  return context.body(body as globalThis.ReadableStream, range ? 206 : 200, headers);
 }
