@@ -1,43 +1,30 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { type LayoutRectangle, ScrollView, StyleSheet, type ViewStyle } from 'react-native';
+import { ScrollView } from 'react-native';
 
-import { advanceTime } from './clock';
+import { flushUpdates } from './clock';
 import { openTab, pressButton } from './interactions';
 
-// FlashList completes a scroll after 200 ms, and reports the visible rows after 250 ms.
-const LIST_SETTLE_DURATION_MS = 300;
-const ROW_WIDTH = 390;
+export const ROW_HEIGHT = 900;
 
-const listMeasurements = jest.requireMock<{ measureItemLayout: () => LayoutRectangle }>(
-  '@shopify/flash-list/dist/recyclerview/utils/measureLayout',
-);
-
-/** Sets the height that FlashList measures for every row from its next render. */
-export function setRowHeight(height: number): void {
-  jest
-    .spyOn(listMeasurements, 'measureItemLayout')
-    .mockImplementation(() => ({ x: 0, y: 0, width: ROW_WIDTH, height }));
-}
-
-function getRowHeight(): number {
-  return listMeasurements.measureItemLayout().height;
-}
-
-export function waitForList(): Promise<void> {
-  return advanceTime(LIST_SETTLE_DURATION_MS);
+/** Emits the layout events after which the reader scrolls to its position. */
+export async function layOutRows(rowHeight = ROW_HEIGHT): Promise<void> {
+  for (const row of screen.queryAllByTestId('reader-row')) {
+    fireEvent(row, 'layout', { nativeEvent: { layout: { height: rowHeight } } });
+  }
+  await flushUpdates();
 }
 
 export async function openBook(bookId: number): Promise<void> {
   await openTab('Library');
   await pressButton(new RegExp(`^Book ${bookId},`));
-  await waitForList();
+  await layOutRows();
 }
 
 /** Selects the entry with the accessible name `name` in the table of contents. */
 export async function selectContentsEntry(name: string | RegExp): Promise<void> {
   await pressButton('Go to a section');
   await pressButton(name);
-  await waitForList();
+  await layOutRows();
 }
 
 /** Returns the offset that the app last scrolled to. */
@@ -47,22 +34,20 @@ export function getRequestedOffset(): number {
 }
 
 /** Emits a scroll event `rowCount` rows away from the offset that the app last scrolled to. */
-export function emitScrollEvent(rowCount: number): void {
-  fireEvent.scroll(screen.getByTestId('book-reader'), {
-    nativeEvent: { contentOffset: { x: 0, y: getRequestedOffset() + rowCount * getRowHeight() } },
-  });
-}
-
 export async function scrollByRows(rowCount: number): Promise<void> {
-  emitScrollEvent(rowCount);
-  await waitForList();
+  fireEvent.scroll(screen.getByTestId('book-reader'), {
+    nativeEvent: {
+      contentOffset: { x: 0, y: getRequestedOffset() + rowCount * ROW_HEIGHT },
+      contentSize: { width: 390, height: 100 * ROW_HEIGHT },
+      layoutMeasurement: { width: 390, height: 844 },
+    },
+  });
+  await flushUpdates();
 }
 
-/** Returns the row that is positioned at the offset that the app last scrolled to. */
-export function getTopRow(): ReturnType<typeof screen.getByTestId> {
-  const offset = getRequestedOffset();
-  return screen.getByTestId('book-reader').find(({ type, props }) => {
-    const style = StyleSheet.flatten(props.style as ViewStyle | undefined);
-    return typeof type === 'string' && style?.position === 'absolute' && style.top === offset;
-  });
+/** Returns the row that starts at the offset that the app last scrolled to. */
+export function getTopRow(
+  rowHeight = ROW_HEIGHT,
+): ReturnType<typeof screen.getByTestId> | undefined {
+  return screen.getAllByTestId('reader-row')[getRequestedOffset() / rowHeight];
 }

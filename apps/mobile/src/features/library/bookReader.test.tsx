@@ -5,10 +5,9 @@ import { screen } from '@testing-library/react-native';
 import { resumeAppAt } from '../../../test/appState';
 import {
   getTopRow,
+  layOutRows,
   openBook,
   selectContentsEntry,
-  setRowHeight,
-  waitForList,
 } from '../../../test/bookReader';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { failInsertsInto } from '../../../test/database';
@@ -23,7 +22,6 @@ let device: TestDevice;
 
 beforeEach(() => {
   device = createTestDevice();
-  setRowHeight(900);
 });
 
 async function resumeBook(bookId: number, lastSectionId: string): Promise<void> {
@@ -136,7 +134,7 @@ describe('ending', () => {
     await openEnding(2);
 
     await pressButton(/^Book 3,/);
-    await waitForList();
+    await layOutRows();
 
     expect(getTopRow()).toHaveTextContent(/The Cracks in the Bread.*Introduction/);
   });
@@ -165,7 +163,7 @@ describe('an open book after premium expires', () => {
   it('resumes at the marker after a purchase', async () => {
     await pressButton('Unlock with Premium');
     await pressButton('Buy');
-    await waitForList();
+    await layOutRows();
 
     expect(getTopRow()).toHaveTextContent(/^5\.9/);
   });

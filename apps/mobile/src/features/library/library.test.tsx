@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
-import { getTopRow, waitForList } from '../../../test/bookReader';
+import { getTopRow, layOutRows } from '../../../test/bookReader';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { enterText, openTab, pressButton, pressControl } from '../../../test/interactions';
 import { renderApp } from '../../../test/renderApp';
@@ -70,7 +70,7 @@ describe('Continue reading', () => {
     await renderApp(device);
 
     await pressButton(/^Book 2,.*Section 5 of 17/);
-    await waitForList();
+    await layOutRows();
 
     expect(getTopRow()).toHaveTextContent(/^2\.5/);
   });
@@ -126,7 +126,7 @@ describe('glossary', () => {
 
     await pressButton('Book 5, section 10, Premium');
     await pressButton('Buy');
-    await waitForList();
+    await layOutRows();
 
     expect(getTopRow()).toHaveTextContent(/^5\.10/);
   });

@@ -1,31 +1,29 @@
-import type { FlashListRef } from '@shopify/flash-list';
-import clamp from 'lodash/clamp';
+import sum from 'lodash/sum';
 
-import type { ReaderRow } from './readerRows';
+/** A row stops being the top row when only its last line or so remains on screen. */
+const MIN_VISIBLE_HEIGHT = 60;
 
-const MAX_ATTEMPT_COUNT = 4;
-const OFFSET_TOLERANCE = 2;
-
-/**
- * Scrolls to `offsetInRow` points below the top of row `index`. `scrollToIndex` relies on estimated
- * row heights, so it is repeated until the offset is exact.
- */
-export async function scrollToRow(
-  list: FlashListRef<ReaderRow>,
-  { index, offsetInRow }: { index: number; offsetInRow: number },
-  signal: AbortSignal,
-): Promise<void> {
-  for (let attemptCount = 0; attemptCount < MAX_ATTEMPT_COUNT && !signal.aborted; attemptCount++) {
-    await list.scrollToIndex({ index, viewOffset: offsetInRow, animated: false });
-    const targetOffset = (list.getLayout(index)?.y ?? 0) + offsetInRow;
-    if (Math.abs(targetOffset - list.getAbsoluteLastScrollOffset()) <= OFFSET_TOLERANCE) {
-      return;
-    }
-  }
+export interface RowPosition {
+  index: number;
+  /** The distance from the top of the row to the top of the viewport. */
+  offsetInRow: number;
 }
 
-/** Returns how far `list` is scrolled into row `index`. */
-export function getOffsetInRow(list: FlashListRef<ReaderRow>, index: number): number {
-  const layout = list.getLayout(index);
-  return layout ? clamp(list.getAbsoluteLastScrollOffset() - layout.y, 0, layout.height) : 0;
+export function toScrollOffset(
+  rowHeights: readonly number[],
+  { index, offsetInRow }: RowPosition,
+): number {
+  return sum(rowHeights.slice(0, index)) + offsetInRow;
+}
+
+export function toRowPosition(rowHeights: readonly number[], scrollOffset: number): RowPosition {
+  const position = { index: 0, offsetInRow: scrollOffset };
+  for (const height of rowHeights.slice(0, -1)) {
+    if (height - position.offsetInRow > MIN_VISIBLE_HEIGHT) {
+      break;
+    }
+    position.index += 1;
+    position.offsetInRow -= height;
+  }
+  return position;
 }

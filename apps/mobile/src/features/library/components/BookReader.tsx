@@ -1,6 +1,7 @@
 import type { Book, Quote } from '@portico/content';
-import { type ReactElement, useCallback, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { ProgressBar } from '../../../components/ProgressBar';
 import { StackScreen } from '../../../components/StackScreen';
@@ -12,7 +13,6 @@ import { READER_TEXT_SIZE, TEXT_STYLES_BY_SIZE } from '../readerTextSize';
 import { BookEnding } from './BookEnding';
 import { BookOpening } from './BookOpening';
 import { BookSection } from './BookSection';
-import { ReaderList } from './ReaderList';
 import { ReaderToolbar } from './ReaderToolbar';
 import { ReaderViewport } from './ReaderViewport';
 import { SectionQuotesSheet } from './SectionQuotesSheet';
@@ -38,7 +38,7 @@ export function BookReader({ book, linkedSectionId }: BookReaderProps): ReactEle
   } = useReadingPosition(book, linkedSectionId);
   const [isQuoteSheetVisible, setIsQuoteSheetVisible] = useState(false);
   const [sheetQuotes, setSheetQuotes] = useState<Quote[]>([]);
-  const savedOffsetRef = useRef(0);
+  const { width, fontScale } = useWindowDimensions();
   const rows = useMemo(() => buildReaderRows(content, book), [book, content]);
   const topRowIndex = findRowIndex(rows, rowKey);
   const textStyle = TEXT_STYLES_BY_SIZE[textSize];
@@ -48,7 +48,7 @@ export function BookReader({ book, linkedSectionId }: BookReaderProps): ReactEle
     setIsQuoteSheetVisible(true);
   }, []);
 
-  function renderRow({ item: row }: { item: ReaderRow }): ReactElement {
+  function renderRow(row: ReaderRow): ReactElement {
     switch (row.kind) {
       case 'opening':
         return (
@@ -92,16 +92,14 @@ export function BookReader({ book, linkedSectionId }: BookReaderProps): ReactEle
         fraction={topRowIndex / book.sectionIds.length}
         height={2}
       />
-      <ReaderViewport>
-        <ReaderList
-          rows={rows}
-          topRowIndex={topRowIndex}
-          jumpCount={jumpCount}
-          savedOffsetRef={savedOffsetRef}
-          renderRow={renderRow}
-          onTopRowChange={updatePosition}
-        />
-      </ReaderViewport>
+      <ReaderViewport
+        // A jump or a new text layout mounts the list again, at the start of the top row.
+        key={[jumpCount, content.manifest.language, textSize, width, fontScale].join()}
+        rows={rows}
+        initialRowIndex={topRowIndex}
+        renderRow={renderRow}
+        onTopRowChange={updatePosition}
+      />
       {!isTracking && (
         <StartTrackingBar isDisabled={rowKey === 'opening'} onPress={startTracking} />
       )}

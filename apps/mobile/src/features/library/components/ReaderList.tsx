@@ -1,98 +1,78 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-  type ViewToken,
-} from '@shopify/flash-list';
-import {
-  type ReactElement,
-  type RefObject,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { type ReactElement, type RefObject, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 
-import { useDeviceValue } from '../../../hooks/useDeviceValue';
 import type { ReaderRow } from '../readerRows';
-import { getOffsetInRow, scrollToRow } from '../readerScrolling';
-import { READER_TEXT_SIZE } from '../readerTextSize';
+import { toRowPosition, toScrollOffset } from '../readerScrolling';
 
-// A row stops counting as visible when only its last line or two remain on screen.
-const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 8, minimumViewTime: 250 };
+/** This many of the shortest sections fill a tall screen. */
+const SCREEN_ROW_COUNT = 12;
 
 interface ReaderListProps {
   rows: readonly ReaderRow[];
-  /** The list scrolls to this row on load, on a jump, and whenever the text is laid out anew. */
-  topRowIndex: number;
-  jumpCount: number;
+  /** Read once. To move the list, mount it again with another `key`. */
+  initialRowIndex: number;
   /** Carries the offset inside the top row from an unmount of the list to its next mount. */
-  savedOffsetRef: RefObject<number>;
-  renderRow: ListRenderItem<ReaderRow>;
+  offsetInRowRef: RefObject<number>;
+  renderRow: (row: ReaderRow) => ReactElement;
   onTopRowChange: (rowKey: string) => void;
 }
 
+/**
+ * Measures every row above the initial one and virtualizes the rest. Sections differ in height by a
+ * factor of 40, so with estimated heights, as in FlashList, the text jumps while scrolling up.
+ */
 export function ReaderList({
   rows,
-  topRowIndex,
-  jumpCount,
-  savedOffsetRef,
+  initialRowIndex,
+  offsetInRowRef,
   renderRow,
   onTopRowChange,
 }: ReaderListProps): ReactElement {
-  const [textSize] = useDeviceValue(READER_TEXT_SIZE);
-  const { width, fontScale } = useWindowDimensions();
-  const [isLoaded, setIsLoaded] = useState(false);
-  const listRef = useRef<FlashListRef<ReaderRow>>(null);
-  const pendingScrollCountRef = useRef(0);
+  const [startIndex] = useState(initialRowIndex);
+  const [isPositioned, setIsPositioned] = useState(false);
+  const listRef = useRef<FlatList<ReaderRow>>(null);
+  const rowHeightsRef = useRef(rows.map(() => 0));
 
-  const restorePosition = useEffectEvent(async (signal: AbortSignal) => {
-    if (listRef.current) {
-      const offsetInRow = savedOffsetRef.current;
-      savedOffsetRef.current = 0;
-      pendingScrollCountRef.current++;
-      await scrollToRow(listRef.current, { index: topRowIndex, offsetInRow }, signal);
-      pendingScrollCountRef.current--;
+  function handleRowLayout(index: number, height: number): void {
+    const rowHeights = rowHeightsRef.current;
+    rowHeights[index] = height;
+    if (!isPositioned && !rowHeights.slice(0, startIndex + 1).includes(0)) {
+      const position = { index: startIndex, offsetInRow: offsetInRowRef.current };
+      const offset = toScrollOffset(rowHeights, position);
+      listRef.current?.scrollToOffset({ offset, animated: false });
+      setIsPositioned(true);
     }
-  });
+  }
 
-  const saveOffset = useEffectEvent(() => {
-    if (listRef.current && isLoaded) {
-      savedOffsetRef.current = getOffsetInRow(listRef.current, topRowIndex);
-    }
-  });
-  useLayoutEffect(() => () => saveOffset(), []);
-
-  // FlashList 2.0's initialScrollIndex is not used: it makes rows of unequal height overlap.
-  useLayoutEffect(() => {
-    const controller = new AbortController();
-    if (isLoaded) {
-      void restorePosition(controller.signal);
-    }
-    return () => controller.abort();
-  }, [isLoaded, jumpCount, rows, textSize, width, fontScale]);
-
-  function reportTopRow({ viewableItems }: { viewableItems: ViewToken<ReaderRow>[] }): void {
-    const [topItem] = viewableItems;
-    if (topItem && isLoaded && pendingScrollCountRef.current === 0) {
-      onTopRowChange(topItem.key);
+  function handleScroll(scrollOffset: number): void {
+    const { index, offsetInRow } = toRowPosition(rowHeightsRef.current, scrollOffset);
+    const topRow = rows[index];
+    const isMeasured = rowHeightsRef.current[index] !== 0;
+    // A throttled event can arrive after the list has unmounted.
+    if (listRef.current && isPositioned && isMeasured && topRow) {
+      offsetInRowRef.current = offsetInRow;
+      onTopRowChange(topRow.key);
     }
   }
 
   return (
-    <FlashList
+    <FlatList
       ref={listRef}
       testID="book-reader"
       data={rows}
-      renderItem={renderRow}
-      keyExtractor={(row) => row.key}
-      getItemType={(row) => row.kind}
-      onLoad={() => setIsLoaded(true)}
-      viewabilityConfig={VIEWABILITY_CONFIG}
-      onViewableItemsChanged={reportTopRow}
+      initialNumToRender={startIndex + SCREEN_ROW_COUNT}
+      renderItem={({ item: row, index }) => (
+        <View
+          testID="reader-row"
+          onLayout={(event) => handleRowLayout(index, event.nativeEvent.layout.height)}
+        >
+          {renderRow(row)}
+        </View>
+      )}
+      onScroll={(event) => handleScroll(event.nativeEvent.contentOffset.y)}
+      scrollEventThrottle={50}
       showsVerticalScrollIndicator={false}
-      style={isLoaded || topRowIndex === 0 ? undefined : styles.hidden}
+      style={isPositioned ? undefined : styles.hidden}
     />
   );
 }

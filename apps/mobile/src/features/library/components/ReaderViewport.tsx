@@ -1,11 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type PropsWithChildren, type ReactElement, useState } from 'react';
+import { type ComponentProps, type ReactElement, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-/** Unmounts the list in `children` under `display: none`, where it would lose its scroll offset. */
-export function ReaderViewport({ children }: PropsWithChildren): ReactElement {
+import { ReaderList } from './ReaderList';
+
+type ReaderViewportProps = Omit<ComponentProps<typeof ReaderList>, 'offsetInRowRef'>;
+
+/** Unmounts the list under `display: none`, where it would lose its scroll offset. */
+export function ReaderViewport(listProps: ReaderViewportProps): ReactElement {
   const [hasZeroHeight, setHasZeroHeight] = useState(false);
+  const offsetInRowRef = useRef(0);
   const isFocused = useIsFocused();
   const isMotionReduced = useReducedMotion();
   // The stack hides a covered screen when animation is off, and no layout event reports it.
@@ -15,7 +20,7 @@ export function ReaderViewport({ children }: PropsWithChildren): ReactElement {
       style={styles.viewport}
       onLayout={(event) => setHasZeroHeight(event.nativeEvent.layout.height === 0)}
     >
-      {!isHidden && children}
+      {!isHidden && <ReaderList {...listProps} offsetInRowRef={offsetInRowRef} />}
     </View>
   );
 }
