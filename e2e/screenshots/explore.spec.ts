@@ -29,7 +29,7 @@ test('captures a quote and Saved', async ({ app }) => {
   await app.enterText(t('explore.search'), '6.6');
   await app
     .getControl('button', new RegExp(t('common.sectionReference', { book: 6, section: 6 })))
-    .last()
+    .nth(1)
     .click();
   await app.pressButton(t('common.save'));
   await app.captureScreenshot('quote');

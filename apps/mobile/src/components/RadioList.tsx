@@ -38,7 +38,9 @@ export function RadioList<Value extends string | number | null>({
           >
             {option.illustration}
             <View style={styles.labels}>
-              <Text variant="cardTitle">{option.label}</Text>
+              <Text variant="cardTitle" maxFontSizeMultiplier={1.8}>
+                {option.label}
+              </Text>
               {option.description !== undefined && (
                 <Text variant="secondary">{option.description}</Text>
               )}

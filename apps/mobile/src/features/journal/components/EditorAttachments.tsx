@@ -11,8 +11,8 @@ import { IconButton } from '../../../components/IconButton';
 import { Notice } from '../../../components/Notice';
 import { Text } from '../../../components/Text';
 import { useContent } from '../../../hooks/useContent';
-import { formatSectionReference } from '../../../i18n/formatSectionReference';
 import { createThemedStyles, radius, spacing } from '../../../theme';
+import { AttachedQuote } from './AttachedQuote';
 
 /** The entry's conflict notice, quote and prompt. */
 export function EditorAttachments({ isNewEntry }: { isNewEntry: boolean }): ReactElement {
@@ -40,12 +40,7 @@ export function EditorAttachments({ isNewEntry }: { isNewEntry: boolean }): Reac
       ) : null}
       {quote && (
         <View style={styles.panel}>
-          <View style={styles.content}>
-            <Text variant="excerpt">{quote.text}</Text>
-            <Text variant="label" color="primaryText">
-              {formatSectionReference(t, quote.sectionRef)}
-            </Text>
-          </View>
+          <AttachedQuote quote={quote} style={styles.content} />
           <IconButton
             icon={X}
             color="primaryText"
