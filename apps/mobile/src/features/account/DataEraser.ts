@@ -23,7 +23,7 @@ export class DataEraser {
   constructor(
     private readonly store: LocalStore,
     private readonly dependencies: AppDependencies,
-    private readonly resetPodcast: () => Promise<void>,
+    private readonly resetPodcast: () => void,
   ) {}
 
   async eraseData(retainedKeys: readonly DeviceValueKey[] = []): Promise<void> {

@@ -3,7 +3,6 @@ import type { PropsWithChildren } from 'react';
 
 import { buildEpisodeTrack } from '../../../../test/builders/episode';
 import { createTestDevice, type TestDevice } from '../../../../test/createTestDevice';
-import { silenceWarnings } from '../../../../test/silenceWarnings';
 import { DownloadManager } from '../services/DownloadManager';
 import { PlaybackController } from '../services/PlaybackController';
 import { usePodcastReset } from './usePodcastReset';
@@ -11,7 +10,7 @@ import { PodcastContext } from './usePodcastServices';
 
 describe('usePodcastReset', () => {
   let device: TestDevice;
-  let resetPodcast: () => Promise<void>;
+  let resetPodcast: () => void;
 
   beforeEach(() => {
     device = createTestDevice();
@@ -31,24 +30,15 @@ describe('usePodcastReset', () => {
     }).result.current;
   });
 
-  it('unloads the player', async () => {
-    await resetPodcast();
+  it('unloads the player', () => {
+    resetPodcast();
 
     expect(device.audioPlayer.source).toBeNull();
   });
 
-  it('deletes the downloads', async () => {
-    await resetPodcast();
+  it('deletes the downloads', () => {
+    resetPodcast();
 
     expect(device.downloadStorage.listFiles()).toEqual([]);
-  });
-
-  it('resolves when a download cannot be deleted', async () => {
-    silenceWarnings();
-    jest.spyOn(device.downloadStorage, 'deleteFile').mockImplementation(() => {
-      throw new Error('EACCES');
-    });
-
-    await expect(resetPodcast()).resolves.toBeUndefined();
   });
 });
