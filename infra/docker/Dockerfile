@@ -21,4 +21,5 @@ ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 DATABASE_PATH=/data/portico.sqlit
 EXPOSE 3000
 HEALTHCHECK --interval=30s --timeout=5s --start-period=15s \
   CMD ["node", "--eval", "fetch(`http://127.0.0.1:${process.env.PORT}/healthz`).then((response) => process.exit(response.ok ? 0 : 1))"]
-CMD ["node", "--require", "tsx/cjs", "apps/api/src/index.ts"]
+# Node 24's default semi-space is larger, which raises resident memory under load.
+CMD ["node", "--max-semi-space-size=16", "--require", "tsx/cjs", "apps/api/src/index.ts"]

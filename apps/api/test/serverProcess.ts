@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import type { Environment } from '../src/config';
 
 const API_DIRECTORY = path.join(__dirname, '..');
-const NODE_ARGUMENTS = ['--require', 'tsx/cjs'];
+const NODE_ARGUMENTS = ['--max-semi-space-size=16', '--require', 'tsx/cjs'];
 
 export interface ServerProcess {
   url: string;

@@ -1,4 +1,9 @@
-import { MAX_PULL_BYTE_COUNT, type StoredRecord, type SyncRecord } from '@portico/core';
+import {
+  MAX_PULL_BYTE_COUNT,
+  MAX_PULL_RECORD_COUNT,
+  type StoredRecord,
+  type SyncRecord,
+} from '@portico/core';
 import { and, eq, gt, lte, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../db/database';
@@ -70,7 +75,8 @@ export function createRecordStore(database: Database): RecordStore {
     .from(records)
     .where(isAfterCursor)
     .orderBy(records.sequence)
-    .limit(sql.placeholder('limit'))
+    // SQLite prepares a statement again on every run if its limit is a parameter.
+    .limit(MAX_PULL_RECORD_COUNT)
     .prepare();
 
   // As one blob, a page goes from SQLite to the socket without being decoded and encoded again.
@@ -104,8 +110,9 @@ export function createRecordStore(database: Database): RecordStore {
     readPage(userId, afterSequence, limit) {
       let endSequence = afterSequence;
       let pageByteCount = 0;
+      const sizes = sizesQuery.all({ userId, afterSequence }).slice(0, limit);
       // The schemas keep one record far below the byte limit, so a page always advances.
-      for (const { sequence, byteCount } of sizesQuery.all({ userId, afterSequence, limit })) {
+      for (const { sequence, byteCount } of sizes) {
         pageByteCount += byteCount;
         if (pageByteCount > MAX_PULL_BYTE_COUNT) {
           break;
