@@ -7,6 +7,9 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
+/** The number of characters that fit one of three tiles on the smallest phone. */
+const MAX_FULL_SIZE_LENGTH = 5;
+
 interface StatisticTileProps {
   icon: LucideIcon;
   value: string;
@@ -14,11 +17,12 @@ interface StatisticTileProps {
 }
 
 export function StatisticTile({ icon, value, label }: StatisticTileProps): ReactElement {
+  const isLongValue = value.length > MAX_FULL_SIZE_LENGTH;
   return (
     <View accessible aria-label={`${label}: ${value}`} style={styles.tile}>
       <Card style={[styles.tile, styles.card]}>
         <Icon icon={icon} />
-        <Text variant="statistic">{value}</Text>
+        <Text variant={isLongValue ? 'sheetTitle' : 'statistic'}>{value}</Text>
         <Text variant="caption" color="textSecondary" align="center">
           {label}
         </Text>
