@@ -27,10 +27,8 @@ test('captures a quote and Saved', async ({ app }) => {
   await app.captureScreenshot('saved-empty');
   await app.pressButton(t('common.back'));
   await app.enterText(t('explore.search'), '6.6');
-  await app
-    .getControl('button', new RegExp(t('common.sectionReference', { book: 6, section: 6 })))
-    .nth(1)
-    .click();
+  const quote = loadContent(app.language).quotesById.get('6.6-a');
+  await app.pressButton(new RegExp(String(quote?.text)));
   await app.pressButton(t('common.save'));
   await app.captureScreenshot('quote');
   await app.pressButton(t('explore.share.title'));
