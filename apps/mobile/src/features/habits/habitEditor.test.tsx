@@ -203,7 +203,7 @@ describe('a refused save', () => {
 
   it.each([
     ['es', 'Agregar hábito', 'Guardar', 'Ponle un nombre a tu hábito.'],
-    ['pt', 'Adicionar hábito', 'Salvar', 'Dê um nome ao seu hábito.'],
+    ['pt', 'Criar hábito', 'Salvar', 'Dê um nome ao seu hábito.'],
   ] as const)(
     'is reported in language %s',
     async (language, addLabel, saveLabel, expectedMessage) => {
