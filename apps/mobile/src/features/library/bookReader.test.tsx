@@ -3,12 +3,7 @@ import { MAX_PROMPT_TEXT_LENGTH } from '@portico/core';
 import { screen } from '@testing-library/react-native';
 
 import { resumeAppAt } from '../../../test/appState';
-import {
-  getTopRow,
-  layOutRows,
-  openBook,
-  selectContentsEntry,
-} from '../../../test/bookReader';
+import { getTopRow, layOutRows, openBook, selectContentsEntry } from '../../../test/bookReader';
 import { createTestDevice, type TestDevice } from '../../../test/createTestDevice';
 import { failInsertsInto } from '../../../test/database';
 import { grantPremium } from '../../../test/grantPremium';
