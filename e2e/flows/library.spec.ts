@@ -53,6 +53,7 @@ test('stays at section 2.11 at every text size', async ({ app }) => {
     await app.pressButton('Text size');
     await app.getControl('radio', sizeName).click();
     await app.pressButton('Close');
+    await app.waitForModalRemoval();
     await expectSectionAtTop(app, '2.11');
   }
 });

@@ -41,6 +41,11 @@ export class PreviewApp {
     await this.getControl('textbox', label).or(this.getControl('searchbox', label)).fill(text);
   }
 
+  /** A closed sheet or dialog stays in the page until it has faded out. */
+  async waitForModalRemoval(): Promise<void> {
+    await this.page.getByTestId('modal-layer').waitFor({ state: 'detached' });
+  }
+
   /** Loads the app. On a loaded page this is a restart, which keeps the stored data. */
   async launchApp(): Promise<void> {
     // Disconnects Fast Refresh, so that a file saved during the run does not reload the page.

@@ -14,5 +14,5 @@ export async function openBook(app: PreviewApp, bookId: number): Promise<void> {
 export async function jumpToSection(app: PreviewApp, sectionId: string): Promise<void> {
   await app.pressButton(app.t('library.contents.title'));
   await app.pressButton(buildSectionPattern(app, sectionId));
-  await app.page.getByRole('dialog').waitFor({ state: 'detached' });
+  await app.waitForModalRemoval();
 }
