@@ -6,7 +6,9 @@ import { useContentAccess } from '../../subscription/hooks/useContentAccess';
 export function useSectionLink(sectionId: string): { isLocked: boolean; openSection: () => void } {
   const navigation = useStackNavigation();
   const { canAccess, requestAccess } = useContentAccess();
-  const book = useContent().books.find(({ sectionIds }) => sectionIds.includes(sectionId));
+  const { sectionsById, booksById } = useContent();
+  const section = sectionsById.get(sectionId);
+  const book = section && booksById.get(section.bookId);
   if (!book) {
     throw new Error(`sectionId ${sectionId} is not in the content package`);
   }
