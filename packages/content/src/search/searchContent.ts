@@ -1,4 +1,4 @@
-import { extractSearchWords, findTermIndex, foldText } from '@portico/core';
+import { containsAllTerms, extractSearchWords, findTermIndex, foldText } from '@portico/core';
 
 import type { ContentPackage } from '../loadContent';
 import {
@@ -25,10 +25,6 @@ const MIN_SAYING_MATCH_RATIO = 0.8;
 // Articles and pronouns occur in most sayings, so a match also needs longer words.
 const MIN_KEYWORD_LENGTH = 4;
 const MIN_KEYWORD_COUNT = 2;
-
-function containsAllWords(foldedText: string, words: readonly string[]): boolean {
-  return words.every((word) => findTermIndex(foldedText, word) !== -1);
-}
 
 function findByReference(content: ContentPackage, sectionId: string): SearchResult[] {
   const section = content.sectionsById.get(sectionId);
@@ -67,7 +63,7 @@ function computeRank({ passageText }: SearchDocument, words: readonly string[]):
   if (findTermIndex(passageText, words.join(' ')) !== -1) {
     return 0;
   }
-  return containsAllWords(passageText, words) ? 1 : 2;
+  return containsAllTerms(passageText, words) ? 1 : 2;
 }
 
 /**
@@ -91,7 +87,7 @@ export function searchContent(
       (entry) =>
         (bookId === undefined || entry.bookId === bookId) &&
         (themeId === undefined || entry.themeIds.includes(themeId)) &&
-        containsAllWords(entry.searchableText, words),
+        containsAllTerms(entry.searchableText, words),
     )
     .map((entry) => ({ result: entry.result, rank: computeRank(entry, words) }))
     .sort((first, second) => first.rank - second.rank)

@@ -46,6 +46,10 @@ export function findTermIndex(foldedText: string, term: string, fromIndex = 0): 
   return index;
 }
 
+export function containsAllTerms(foldedText: string, terms: readonly string[]): boolean {
+  return terms.every((term) => findTermIndex(foldedText, term) !== -1);
+}
+
 /** Returns the sorted, non-overlapping ranges of `text` that match one of the folded `terms`. */
 export function findMatchRanges(text: string, terms: readonly string[]): TextRange[] {
   const foldedText = foldText(text);
